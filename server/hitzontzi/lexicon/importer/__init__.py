@@ -1,0 +1,1 @@
+"""Builds the lexicon tables from the source files."""
