@@ -3,7 +3,7 @@
 from datetime import datetime
 from typing import Annotated, Any
 
-from sqlalchemy import DateTime, Index, Text, func
+from sqlalchemy import DateTime, Index, Text, false, func, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -12,12 +12,31 @@ from hitzontzi.database import Base
 # The "C" collation compares bytes, so a B-tree index also serves prefix searches.
 KeyColumn = Annotated[str, mapped_column(Text(collation="C"))]
 
+# A prefix of these lengths matches thousands of headwords, too many to sort per request, so each
+# length has an index in completion order.
+INDEXED_PREFIX_LENGTHS = (1, 2, 3)
+
+
+def create_prefix_index(prefix_length: int) -> Index:
+    return Index(
+        f"ix_lexicon_entries_prefix_{prefix_length}",
+        "direction",
+        text(f'"left"(unaccented_key, {prefix_length})'),
+        text("frequency DESC"),
+        "key",
+    )
+
 
 class Entry(Base):
     """One headword in one direction, with its result precomputed."""
 
     __tablename__ = "lexicon_entries"
-    __table_args__ = (Index(None, "direction", "unaccented_key"),)
+    __table_args__ = (
+        Index(
+            None, "direction", "unaccented_key", postgresql_include=["frequency", "key", "headword"]
+        ),
+        *map(create_prefix_index, INDEXED_PREFIX_LENGTHS),
+    )
 
     direction: Mapped[KeyColumn] = mapped_column(primary_key=True)
     key: Mapped[KeyColumn] = mapped_column(primary_key=True)
@@ -37,7 +56,10 @@ class InflectedForm(Base):
 
     key: Mapped[KeyColumn] = mapped_column(primary_key=True)
     lemma_key: Mapped[KeyColumn] = mapped_column(primary_key=True)
+    # Analysis documents; empty if Wiktionary lists the form without describing it.
     analyses: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    # A finite form takes subordinating affixes, which Wiktionary does not list.
+    is_finite_verb: Mapped[bool] = mapped_column(server_default=false())
 
 
 class TranslationMemoryEntry(Base):
