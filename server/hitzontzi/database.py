@@ -1,7 +1,10 @@
 """The SQLAlchemy engine and the base class of all models."""
 
+from collections.abc import Mapping, Sequence
+from typing import Any
+
 from flask import Flask, current_app
-from sqlalchemy import Engine, MetaData, create_engine
+from sqlalchemy import Engine, Executable, MetaData, Row, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from hitzontzi.config import Settings
@@ -45,3 +48,9 @@ def get_engine() -> Engine:
 def create_session() -> Session:
     """Create an ORM session. The caller closes it, typically in a `with` statement."""
     return Session(get_engine(), expire_on_commit=False)
+
+
+def fetch_rows(statement: Executable, parameters: Mapping[str, Any]) -> Sequence[Row[Any]]:
+    """Run a read-only statement."""
+    with get_engine().connect() as connection:
+        return connection.execute(statement, parameters).all()

@@ -1,6 +1,8 @@
 from apiflask import APIBlueprint
 
 from hitzontzi.dictionary.schemas import CompletionQuery, DictionaryEntry, DictionaryQuery
+from hitzontzi.errors import ApiError, ErrorResponse
+from hitzontzi.lexicon.queries import find_matches
 from hitzontzi.schemas import Completions
 
 blueprint = APIBlueprint("dictionary", __name__)
@@ -12,7 +14,16 @@ blueprint = APIBlueprint("dictionary", __name__)
 @blueprint.doc(responses=[404, 422, 503])
 def get_dictionary_entry(query_data: DictionaryQuery) -> DictionaryEntry:
     """Look up a headword or an inflected form."""
-    raise NotImplementedError
+    matches = find_matches(query_data.dir, [query_data.q]).get(query_data.q)
+    if not matches:
+        raise ApiError(404, ErrorResponse(code="not_found", message="q: No entry was found."))
+    best_match, *alternatives = matches
+    return DictionaryEntry(
+        headword=best_match.headword,
+        inflection=best_match.inflection,
+        alternative_headwords=[match.headword for match in alternatives],
+        **best_match.content,
+    )
 
 
 @blueprint.get("/suggest")

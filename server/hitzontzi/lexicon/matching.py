@@ -1,0 +1,107 @@
+"""Matches the readings of a term against lexicon rows, and ranks the headwords."""
+
+import json
+import math
+from collections import defaultdict
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass
+from typing import Any, NamedTuple
+
+from hitzontzi.lexicon.inflection import Analysis, Inflection, Morpheme
+from hitzontzi.lexicon.lemmatizer.candidate import Candidate, StemClass
+
+# Per million words; keeps the logarithm finite for a headword that the frequency list lacks.
+FREQUENCY_SMOOTHING = 0.5
+IMPORTED_FORM_COST = 5.5
+
+
+class LexiconRow(NamedTuple):
+    """An entry, found under `key` as its own key or as one of its imported forms."""
+
+    key: str
+    headword: str
+    frequency: float
+    parts_of_speech: list[str]
+    content_json: str
+    # None if `key` is the entry's own key.
+    form_analyses: list[dict[str, Any]] | None
+    is_finite_verb: bool
+
+
+class Reading(NamedTuple):
+    row: LexiconRow
+    morphemes: tuple[Morpheme, ...]
+    cost: float
+
+
+@dataclass(frozen=True)
+class EntryMatch:
+    """An entry that a term resolves to."""
+
+    form: str
+    # Each way to derive `form` from the headword, by ascending cost.
+    readings: list[Reading]
+
+    @property
+    def headword(self) -> str:
+        return self.readings[0].row.headword
+
+    @property
+    def frequency(self) -> float:
+        return self.readings[0].row.frequency
+
+    @property
+    def content(self) -> dict[str, Any]:
+        """The document in `Entry.content`. Only the matches that a caller shows are decoded."""
+        content: dict[str, Any] = json.loads(self.readings[0].row.content_json)
+        return content
+
+    @property
+    def is_exact(self) -> bool:
+        return self.readings[0].cost == 0
+
+    @property
+    def score(self) -> float:
+        return math.log(self.frequency + FREQUENCY_SMOOTHING) - self.readings[0].cost
+
+    @property
+    def inflection(self) -> Inflection | None:
+        """Each analysis with the fewest morphemes: a longer one only splits the same ending."""
+        if self.is_exact:
+            return None
+        sequences = dict.fromkeys(item.morphemes for item in self.readings if item.morphemes)
+        min_length = min(map(len, sequences), default=0)
+        analyses = [Analysis(morphemes=list(item)) for item in sequences if len(item) == min_length]
+        return Inflection(form=self.form, analyses=analyses)
+
+
+def can_be_imported_form(candidate: Candidate) -> bool:
+    """Imported tables list whole forms, and finite verbs without their subordinating affixes."""
+    return StemClass.FINITE_VERB in candidate.stem_classes
+
+
+def get_readings(candidate: Candidate, row: LexiconRow) -> Iterator[Reading]:
+    if row.form_analyses is None:
+        if candidate.cost == 0 or candidate.accepts_parts_of_speech(row.parts_of_speech):
+            yield Reading(row, candidate.morphemes, candidate.cost)
+    elif candidate.cost == 0 or (row.is_finite_verb and can_be_imported_form(candidate)):
+        cost = candidate.cost + IMPORTED_FORM_COST
+        yield Reading(row, (), cost)
+        for analysis in map(Analysis.model_validate, row.form_analyses):
+            yield Reading(row, (*analysis.morphemes, *candidate.morphemes), cost)
+
+
+def rank_matches(
+    form: str, candidates: list[Candidate], rows_by_key: Mapping[str, list[LexiconRow]]
+) -> list[EntryMatch]:
+    """List the entries for `form`: an exact headword first, then by descending score."""
+    readings_by_headword = defaultdict(list)
+    for candidate in candidates:
+        for row in rows_by_key.get(candidate.key, ()):
+            for reading in get_readings(candidate, row):
+                readings_by_headword[row.headword].append(reading)
+    matches = [
+        EntryMatch(form, sorted(readings, key=lambda reading: reading.cost))
+        for readings in readings_by_headword.values()
+    ]
+    return sorted(matches, key=lambda match: (not match.is_exact, -match.score))
