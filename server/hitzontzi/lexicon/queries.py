@@ -41,7 +41,7 @@ def fetch_lexicon_rows(
     return rows_by_key
 
 
-def find_matches(direction: LexiconDirection, terms: list[str]) -> dict[str, list[EntryMatch]]:
+def resolve_terms(direction: LexiconDirection, terms: list[str]) -> dict[str, list[EntryMatch]]:
     """Map each term that has entries to those of its most literal variant, best first."""
     language = get_source_language(direction)
     variants_by_term = {term: get_query_variants(term, language) for term in terms}
@@ -62,6 +62,11 @@ def find_matches(direction: LexiconDirection, terms: list[str]) -> dict[str, lis
     return matches_by_term
 
 
+def find_matches(direction: LexiconDirection, term: str) -> list[EntryMatch]:
+    """List the entries of which `term` is the headword or a form, best first."""
+    return resolve_terms(direction, [term]).get(term, [])
+
+
 def find_entries(direction: LexiconDirection, terms: list[str]) -> dict[str, EntryMatch]:
     """Map each of `terms`, as given, to its best entry. Terms without an entry are omitted."""
-    return {term: matches[0] for term, matches in find_matches(direction, terms).items()}
+    return {term: matches[0] for term, matches in resolve_terms(direction, terms).items()}

@@ -13,7 +13,7 @@ LEMMA_COST = 1.0
 STRATEGY = DefaultStrategy(low_memory=True)
 
 
-def load_dictionaries() -> None:
+def load_lemma_dictionaries() -> None:
     """Load simplemma's data, which it otherwise does on the first lookup in each language."""
     for language in ("es", "fr", "en"):
         STRATEGY.get_lemma("a", language)

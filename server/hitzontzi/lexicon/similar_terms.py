@@ -1,0 +1,62 @@
+"""Finds the headwords that resemble a term without an entry.
+
+Candidates come from index probes rather than a trigram scan, so the time does not grow with the
+lexicon, and a short word is found although one typo changes most of its trigrams.
+"""
+
+from rapidfuzz.distance import OSA
+from sqlalchemy import Executable, Text, any_, bindparam, literal_column, select, union_all
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from hitzontzi.database import fetch_rows
+from hitzontzi.lexicon.languages import LexiconDirection, get_source_language
+from hitzontzi.lexicon.misspellings import get_homophones, get_single_edits
+from hitzontzi.lexicon.models import Entry
+from hitzontzi.lexicon.normalization import create_key, remove_diacritics
+from hitzontzi.lexicon.queries import find_entries
+from hitzontzi.lexicon.query_variants import strip_function_word, strip_punctuation
+
+MAX_SIMILAR_TERM_COUNT = 5
+# A longer key is a sentence, and has thousands of single edits.
+MAX_KEY_LENGTH = 32
+MIN_SIMILARITY = 0.65
+# Between a missing accent (0) and any other typo (1).
+HOMOPHONE_DISTANCE = 0.5
+ADJACENT_ENTRY_COUNT = 10
+
+ENTRIES = select(Entry.unaccented_key, Entry.headword, Entry.frequency).where(
+    Entry.direction == bindparam("direction")
+)
+ADJACENT_ENTRIES = ENTRIES.limit(literal_column(str(ADJACENT_ENTRY_COUNT)))
+# The entries that sort next to a key cover several typos near its end.
+CANDIDATES_STATEMENT: Executable = union_all(
+    ENTRIES.where(Entry.unaccented_key == any_(bindparam("spellings", type_=ARRAY(Text)))),
+    ADJACENT_ENTRIES.where(Entry.unaccented_key > bindparam("key")).order_by(Entry.unaccented_key),
+    ADJACENT_ENTRIES.where(Entry.unaccented_key < bindparam("key")).order_by(
+        Entry.unaccented_key.desc()
+    ),
+)
+
+
+def find_similar_terms(direction: LexiconDirection, term: str) -> list[str]:
+    """List headwords by ascending edit distance from `term`, then by descending frequency."""
+    language = get_source_language(direction)
+    accented_key = strip_function_word(strip_punctuation(create_key(term)), language)
+    key = remove_diacritics(accented_key)
+    if not key or len(key) > MAX_KEY_LENGTH:
+        return []
+    homophones = get_homophones(key, language) | get_homophones(accented_key, language)
+    spellings = list(homophones | get_single_edits(key))
+    parameters = {"direction": direction, "key": key, "spellings": spellings}
+
+    ranked_terms = [
+        (HOMOPHONE_DISTANCE, -match.frequency, match.headword)
+        for match in find_entries(direction, list(homophones - {accented_key})).values()
+    ]
+    for entry_key, headword, frequency in fetch_rows(CANDIDATES_STATEMENT, parameters):
+        if entry_key != key and entry_key in homophones:
+            ranked_terms.append((HOMOPHONE_DISTANCE, -frequency, headword))
+        elif OSA.normalized_similarity(key, entry_key) >= MIN_SIMILARITY:
+            ranked_terms.append((OSA.distance(key, entry_key), -frequency, headword))
+    headwords = dict.fromkeys(headword for _, _, headword in sorted(ranked_terms))
+    return list(headwords)[:MAX_SIMILAR_TERM_COUNT]
