@@ -11,6 +11,7 @@ from hitzontzi import (
     encyclopedia,
     errors,
     health,
+    inbox,
     rate_limiting,
     spelling,
     suggestions,
@@ -40,9 +41,6 @@ def create_app(
         OPENAPI_VERSION="3.1.0",
         AUTO_SERVERS=False,
     )
-    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
-    )
     app.after_request(add_default_headers)
 
     database.init_app(app, settings)
@@ -57,6 +55,12 @@ def create_app(
     translation.init_app(app, settings, translation_engine)
     encyclopedia.init_app(app, settings, wikipedia_transport)
     suggestions.init_app(app, settings)
+    inbox.init_app(app, settings)
+
+    # The outermost middleware, so that the Socket.IO origin check sees the forwarded scheme.
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
     return app
 
 
