@@ -1,0 +1,1 @@
+"""Splits the translator's input into sentences and words."""
