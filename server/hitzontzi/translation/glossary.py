@@ -1,0 +1,25 @@
+"""The dictionary headword and first translation of each word of a text."""
+
+from hitzontzi.lexicon.content import DictionaryContent
+from hitzontzi.lexicon.languages import Direction
+from hitzontzi.lexicon.queries import find_entries
+from hitzontzi.segmentation.words import find_words
+from hitzontzi.translation.schemas import GlossaryItem
+
+
+def create_glossary(text: str, direction: Direction) -> list[GlossaryItem]:
+    """List each distinct word that has a dictionary entry, in order of first occurrence."""
+    first_occurrences: dict[str, str] = {}
+    for word in find_words(text):
+        first_occurrences.setdefault(word.text.lower(), word.text)
+    terms = list(first_occurrences.values())
+    matches = find_entries(direction, terms)
+    return [
+        GlossaryItem(
+            word=term,
+            headword=match.headword,
+            translation=DictionaryContent.model_validate(match.content).senses[0].translations[0],
+        )
+        for term in terms
+        if (match := matches.get(term))
+    ]
