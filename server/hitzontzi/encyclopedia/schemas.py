@@ -1,6 +1,15 @@
-from pydantic import Field
+from typing import Annotated
 
+from pydantic import AfterValidator, Field
+
+from hitzontzi.encyclopedia.image_hosts import IMAGE_HOSTS, is_image_url
 from hitzontzi.schemas import ApiModel, SearchQuery
+
+
+def require_image_host(url: str) -> str:
+    if not is_image_url(url):
+        raise ValueError(f"must be an HTTPS URL on one of these hosts: {', '.join(IMAGE_HOSTS)}")
+    return url
 
 
 class TitleQuery(ApiModel):
@@ -8,7 +17,7 @@ class TitleQuery(ApiModel):
 
 
 class ImageQuery(ApiModel):
-    url: str = Field(max_length=2000)
+    url: Annotated[str, Field(max_length=2000), AfterValidator(require_image_host)]
 
 
 class ArticleSection(ApiModel):

@@ -1,0 +1,1 @@
+"""Converts Parsoid HTML into the small HTML vocabulary that the app renders."""
