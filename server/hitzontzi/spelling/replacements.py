@@ -19,6 +19,7 @@ MAX_TWO_EDIT_SPELLINGS = 200
 # Costs and scores are in units of log10(frequency).
 ARBITRARY_EDIT_COST = 3
 WORD_SPLIT_COST = 4
+MAX_SCORE_DIFFERENCE = 4
 # In occurrences per million words. The lexicon has no frequency for its rarest headwords.
 RARE_WORD_FREQUENCY = 0.3
 UNKNOWN_WORD_FREQUENCY = 0.03
@@ -91,10 +92,16 @@ def load_frequencies(
 
 
 def rank_candidates(word: str, costs: Candidates, frequencies: dict[str, float]) -> list[str]:
+    """Return the best candidates, without those that score far below the first."""
+
     def calculate_score(spelling: str) -> float:
         frequency = min(frequencies.get(term, UNKNOWN_WORD_FREQUENCY) for term in spelling.split())
         return math.log10(frequency) - costs[spelling]
 
     spellings = sorted(costs, key=calculate_score, reverse=True)
-    replacements = dict.fromkeys(copy_capitalization(word, spelling) for spelling in spellings)
+    replacements = dict.fromkeys(
+        copy_capitalization(word, spelling)
+        for spelling in spellings
+        if calculate_score(spellings[0]) - calculate_score(spelling) <= MAX_SCORE_DIFFERENCE
+    )
     return list(replacements)[:MAX_REPLACEMENTS]

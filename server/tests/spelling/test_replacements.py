@@ -76,7 +76,7 @@ def test_at_most_three_replacements_are_returned(client):
 
 
 def test_suggest_is_not_called_if_a_learner_edit_gives_a_known_word(client, engine):
-    insert_entry(engine, "etxe")
+    insert_entry(engine, "etxe", frequency=1000)
 
     with patch.object(Hunspell, "suggest_replacements") as suggest_replacements:
         assert get_replacements(client, "etchera") == ["etxera"]
