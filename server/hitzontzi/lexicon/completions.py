@@ -31,7 +31,8 @@ STATEMENT_BY_PREFIX_LENGTH = {
     for length in INDEXED_PREFIX_LENGTHS
 }
 LONG_PREFIX_STATEMENT = create_statement(
-    Entry.unaccented_key.between(bindparam("prefix"), bindparam("upper_bound"))
+    (Entry.unaccented_key >= bindparam("prefix"))
+    & (Entry.unaccented_key < bindparam("upper_bound"))
 )
 
 

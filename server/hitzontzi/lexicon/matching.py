@@ -13,6 +13,8 @@ from hitzontzi.lexicon.lemmatizer.candidate import Candidate, StemClass
 # Per million words; keeps the logarithm finite for a headword that the frequency list lacks.
 FREQUENCY_SMOOTHING = 0.5
 IMPORTED_FORM_COST = 5.5
+# An analysis that costs this much more than the best one is still shown.
+ANALYSIS_COST_MARGIN = 1.5
 
 
 class LexiconRow(NamedTuple):
@@ -66,10 +68,13 @@ class EntryMatch:
 
     @property
     def inflection(self) -> Inflection | None:
-        """Each analysis with the fewest morphemes: a longer one only splits the same ending."""
         if self.is_exact:
             return None
-        sequences = dict.fromkeys(item.morphemes for item in self.readings if item.morphemes)
+        max_cost = self.readings[0].cost + ANALYSIS_COST_MARGIN
+        sequences = dict.fromkeys(
+            item.morphemes for item in self.readings if item.morphemes and item.cost <= max_cost
+        )
+        # A longer sequence only splits the same ending: -tzeko into -tze and -ko.
         min_length = min(map(len, sequences), default=0)
         analyses = [Analysis(morphemes=list(item)) for item in sequences if len(item) == min_length]
         return Inflection(form=self.form, analyses=analyses)

@@ -42,7 +42,7 @@ def fetch_lexicon_rows(
 
 
 def resolve_terms(direction: LexiconDirection, terms: list[str]) -> dict[str, list[EntryMatch]]:
-    """Map each term that has entries to those of its most literal variant, best first."""
+    """Map each term that has entries to those entries, best first."""
     language = get_source_language(direction)
     variants_by_term = {term: get_query_variants(term, language) for term in terms}
     candidates_by_variant = {
@@ -55,10 +55,14 @@ def resolve_terms(direction: LexiconDirection, terms: list[str]) -> dict[str, li
     )
     matches_by_term = {}
     for term, variants in variants_by_term.items():
-        for variant in variants:
-            if matches := rank_matches(variant, candidates_by_variant[variant], rows_by_key):
-                matches_by_term[term] = matches
-                break
+        match_lists = [
+            matches
+            for variant in variants
+            if (matches := rank_matches(variant, candidates_by_variant[variant], rows_by_key))
+        ]
+        if match_lists:
+            # The first variant that is a headword, or else the first that is a form of one.
+            matches_by_term[term] = max(match_lists, key=lambda matches: matches[0].is_exact)
     return matches_by_term
 
 

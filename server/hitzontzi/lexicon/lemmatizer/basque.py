@@ -13,9 +13,10 @@ from hitzontzi.lexicon.lemmatizer.candidate import (
     StemClass,
 )
 from hitzontzi.lexicon.lemmatizer.conjugations import generate_finite_forms
-from hitzontzi.lexicon.lemmatizer.pronouns import generate_pronoun_forms
+from hitzontzi.lexicon.lemmatizer.pronouns import IRREGULAR_PRONOUNS, generate_pronoun_forms
 from hitzontzi.lexicon.lemmatizer.suffixes import (
     COMMON_COST,
+    DETERMINERS,
     FINITE_VERBS,
     RARE_COST,
     SUFFIXES,
@@ -108,8 +109,12 @@ def remove_suffix(outer: Candidate) -> Iterator[Candidate]:
             if suffix.result_class not in outer.stem_classes:
                 continue
             for stem in suffix.restore_stems(base, spelling):
-                if not suffix.follows or stem[-1] in suffix.follows:
-                    yield outer.remove_morpheme(morpheme, stem, suffix.stem_classes, suffix.cost)
+                if suffix.follows and stem[-1] not in suffix.follows:
+                    continue
+                stem_classes = suffix.stem_classes
+                if stem in IRREGULAR_PRONOUNS:
+                    stem_classes -= DETERMINERS
+                yield outer.remove_morpheme(morpheme, stem, stem_classes, suffix.cost)
 
 
 def remove_prefix(outer: Candidate) -> Iterator[Candidate]:

@@ -35,6 +35,8 @@ LEMMAS_BY_PLURAL_STEM = {
     "batzu": ("batzuk", "bat"),
     "zeintzu": ("zeintzuk", "zein"),
 }
+# The suffix table does not apply to these: zuen is not zu with the plural -en.
+IRREGULAR_PRONOUNS = frozenset({"ni", "hi", "gu", "zu", "hau", "hori", "hura", "nor", "zer"})
 
 
 def decline_personal_pronoun(lemma: str, possessive: str, case: Case) -> list[str]:
@@ -58,7 +60,13 @@ def create_forms(
     keys: list[str], lemmas: tuple[str, ...], case: Case, number: GrammaticalNumber | None = None
 ) -> Iterator[IrregularForm]:
     for key in keys:
-        morpheme = Morpheme(affix=None, form=key, feature=case.feature, number=number)
+        has_regular_stem = number is None and len(lemmas) == 1 and key.startswith(lemmas[0])
+        morpheme = Morpheme(
+            affix=f"-{key.removeprefix(lemmas[0])}" if has_regular_stem else None,
+            form=None if has_regular_stem else key,
+            feature=case.feature,
+            number=number,
+        )
         yield IrregularForm(key, case.result_class, morpheme, lemmas)
 
 

@@ -1,0 +1,223 @@
+from urllib.parse import quote
+
+import pytest
+from hypothesis import HealthCheck, example, given, settings
+from hypothesis import strategies as st
+from sqlalchemy import event, insert
+
+from hitzontzi.lexicon.models import InflectedForm
+from tests.lexicon_rows import insert_entry
+
+
+def look_up_term(client, term, direction="eu-es"):
+    return client.get("/dictionary", query_string={"dir": direction, "q": term})
+
+
+def insert_inflected_form(engine, key, lemma_key, *, is_finite_verb=False):
+    row = {"key": key, "lemma_key": lemma_key, "analyses": [], "is_finite_verb": is_finite_verb}
+    with engine.begin() as connection:
+        connection.execute(insert(InflectedForm), row)
+
+
+def test_a_headword_returns_its_senses_without_an_inflection(client, engine):
+    insert_entry(engine, "etxe", ["casa"])
+
+    body = look_up_term(client, "etxe").json
+
+    assert body["senses"][0]["translations"] == ["casa"]
+    assert body["inflection"] is None
+
+
+def test_an_inflected_form_returns_its_analysis(client, engine):
+    insert_entry(engine, "etxe")
+
+    inflection = look_up_term(client, "Etxeetatik.").json["inflection"]
+
+    morpheme = {"affix": "-etatik", "feature": "ablative", "number": "plural"}
+    assert inflection == {
+        "form": "etxeetatik",
+        "analyses": [{"morphemes": [{**morpheme, "form": None, "agreement": None}]}],
+    }
+
+
+def test_a_lookup_runs_one_query(app, client, engine):
+    insert_entry(engine, "mendi")
+    statements = []
+    read_engine = app.extensions["database_read_engine"]
+    event.listen(read_engine, "before_cursor_execute", lambda *args: statements.append(args))
+
+    look_up_term(client, "mendikoak")
+
+    assert len(statements) == 1
+
+
+def test_an_exact_headword_precedes_a_more_frequent_lemma(client, engine):
+    insert_entry(engine, "etxe", frequency=900)
+    insert_entry(engine, "etxean", pos="adb.", frequency=5)
+
+    body = look_up_term(client, "etxean").json
+
+    assert (body["headword"], body["alternativeHeadwords"]) == ("etxean", ["etxe"])
+
+
+def test_the_more_frequent_lemma_comes_first(client, engine):
+    insert_entry(engine, "bas", frequency=20)
+    insert_entry(engine, "basa", frequency=50)
+
+    body = look_up_term(client, "basak").json
+
+    assert (body["headword"], body["alternativeHeadwords"]) == ("basa", ["bas"])
+
+
+@pytest.mark.parametrize(
+    ("form", "headword", "pos"), [("ditugu", "izan", "ad."), ("hauekin", "hau", "det.")]
+)
+def test_a_lemma_without_an_entry_falls_back_to_a_related_headword(
+    client, engine, form, headword, pos
+):
+    insert_entry(engine, headword, pos=pos)
+
+    assert look_up_term(client, form).json["headword"] == headword
+
+
+def test_an_imported_form_without_a_description_has_no_analyses(client, engine):
+    insert_entry(engine, "on", pos="adj.")
+    insert_inflected_form(engine, "hoberena", "on")
+
+    assert look_up_term(client, "hoberena").json["inflection"]["analyses"] == []
+
+
+def test_an_imported_finite_verb_takes_subordinating_suffixes(client, engine):
+    insert_entry(engine, "etzan", pos="ad.")
+    insert_inflected_form(engine, "datza", "etzan", is_finite_verb=True)
+
+    assert look_up_term(client, "datzalako").json["headword"] == "etzan"
+
+
+def test_an_imported_nominal_form_takes_no_subordinating_suffix(client, engine):
+    insert_entry(engine, "etxe")
+    insert_inflected_form(engine, "etxea", "etxe")
+
+    assert look_up_term(client, "etxealako").status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("direction", "form", "headword", "pos"),
+    [
+        ("es-eu", "casas", "casa", "iz."),
+        ("es-eu", "comí", "comer", "ad."),
+        ("fr-eu", "mangeons", "manger", "ad."),
+        ("fr-eu", "yeux", "œil", "iz."),
+        ("en-eu", "children", "child", "iz."),
+        ("en-eu", "went", "go", "ad."),
+    ],
+)
+def test_a_form_in_another_language_has_no_analyses(client, engine, direction, form, headword, pos):
+    insert_entry(engine, headword, direction=direction, pos=pos)
+
+    body = look_up_term(client, form, direction).json
+
+    assert (body["headword"], body["inflection"]) == (headword, {"form": form, "analyses": []})
+
+
+@pytest.mark.parametrize(
+    ("direction", "term", "headword"),
+    [
+        ("eu-es", "«etxe»,", "etxe"),
+        ("eu-es", "\ufeffet\u00adxe\u200b", "etxe"),
+        ("eu-es", " Eskerrik\u00a0 asko!\n", "eskerrik asko"),
+        ("eu-es", "hitz gako", "hitz-gako"),
+        ("eu-es", "etab.", "etab."),
+        ("es-eu", "¿qué?", "qué"),
+        ("es-eu", "cancio\u0301n…", "canción"),
+        ("es-eu", "la casa", "casa"),
+        ("fr-eu", "l’eau", "eau"),
+        ("fr-eu", "oeil", "œil"),
+        ("en-eu", "to eat", "eat"),
+        ("en-eu", "sunday", "Sunday"),
+        ("en-eu", "i", "I"),
+    ],
+)
+def test_typed_or_pasted_input_finds_the_exact_headword(client, engine, direction, term, headword):
+    insert_entry(engine, headword, direction=direction)
+
+    body = look_up_term(client, term, direction).json
+
+    assert (body["headword"], body["inflection"]) == (headword, None)
+
+
+@pytest.mark.parametrize("term", ["%", "etx%", "etxe%", "etx_", "_etxe_", "etxe\\"])
+def test_pattern_characters_are_literal(client, engine, term):
+    insert_entry(engine, "etxe")
+
+    assert look_up_term(client, term).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("direction", "term", "headword"),
+    [
+        ("es-eu", "cancion", "canción"),
+        ("es-eu", "ablamos", "hablar"),
+        ("eu-es", "etche", "etxe"),
+        ("eu-es", "etcheetatik", "etxe"),
+        ("eu-es", "zacur", "zakur"),
+        ("eu-es", "chiqui", "txiki"),
+        ("eu-es", "mnedi", "mendi"),
+        ("eu-es", "liburutejy", "liburutegi"),
+        ("en-eu", "freind", "friend"),
+    ],
+)
+def test_a_miss_offers_the_similar_headword(client, engine, direction, term, headword):
+    insert_entry(engine, headword, direction=direction)
+    insert_entry(engine, "unrelated", direction=direction)
+
+    response = look_up_term(client, term, direction)
+
+    assert (response.status_code, response.json["similarTerms"]) == (404, [headword])
+
+
+def test_a_homophone_precedes_a_more_frequent_similar_term(client, engine):
+    insert_entry(engine, "zakur", frequency=1)
+    insert_entry(engine, "zaur", frequency=100)
+
+    assert look_up_term(client, "zacur").json["similarTerms"] == ["zakur", "zaur"]
+
+
+@pytest.mark.parametrize(("term", "expected"), [("perros", "es-eu"), ("gatos", None)])
+def test_a_miss_names_the_opposite_direction_if_it_has_the_term(client, engine, term, expected):
+    insert_entry(engine, "perro", direction="es-eu")
+
+    assert look_up_term(client, term).json.get("oppositeDirection") == expected
+
+
+@pytest.mark.parametrize(
+    ("query_string", "parameter"),
+    [
+        ("dir=eu-es&q=et%00xe", "q"),
+        ("dir=eu-es&q=" + "a" * 201, "q"),
+        ("dir=eu-es", "q"),
+        ("dir=eu-eu&q=etxe", "dir"),
+    ],
+)
+def test_an_invalid_parameter_is_named(client, query_string, parameter):
+    response = client.get(f"/dictionary?{query_string}")
+
+    assert response.status_code == 422
+    assert response.json["message"].startswith(f"{parameter}: ")
+
+
+LOOKUP_PATHS = [
+    *(f"/dictionary?dir={direction}&q=" for direction in ("eu-es", "es-eu", "fr-eu", "en-eu")),
+    "/suggest?tool=dictionary&q=",
+    "/synonyms?q=",
+]
+ANY_TEXT = st.text(st.characters(exclude_categories=[])) | st.text("'-’ \\%_\"{},aelnr\u0301\u00ad")
+
+
+@settings(derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
+@given(ANY_TEXT.map(lambda text: text.encode(errors="surrogatepass")) | st.binary())
+@example(b"\xed\xa0\x80")
+@example(b"ko" * 100)
+def test_no_input_causes_a_server_error(client, term_bytes):
+    for path in LOOKUP_PATHS:
+        assert client.get(path + quote(term_bytes)).status_code in (200, 404, 422)
