@@ -40,7 +40,7 @@ def test_non_content_is_removed_and_the_text_after_it_is_kept(non_content):
         ('<div class="hatnote noprint">Ikus</div>', '<p class="note">Ikus</p>'),
         (
             "<ul><li>A\n<ol><li>B</li></ol></li><li></li></ul>",
-            "<ul><li>A<ol><li>B</li></ol></li></ul>",
+            '<ul><li>A<ol start="1"><li>B</li></ol></li></ul>',
         ),
         ("<dl><dt>A</dt><dd>B</dd></dl>", "<p><b>A</b></p><p>B</p>"),
         ("<pre>a &lt; b\n  <span>c</span></pre>", "<pre>a &lt; b\n  c</pre>"),
@@ -88,6 +88,10 @@ def test_link_target_is_rewritten(href, expected_href):
 )
 def test_link_without_another_article_or_web_page_is_plain_text(href):
     assert convert_html(f'<a href="{href}">A</a>') == "<p>A</p>"
+
+
+def test_long_list_is_split_with_continuous_numbering():
+    assert convert_html(f"<ol>{'<li>A</li>' * 41}</ol>").endswith('<ol start="41"><li>A</li></ol>')
 
 
 def test_subsection_stays_inside_its_section():

@@ -49,6 +49,14 @@ def test_column_span_is_limited_to_the_width_of_the_table():
     assert '<th colspan="2">a</th>' in convert_html(table)
 
 
+def test_long_table_is_split_and_repeats_its_header():
+    header_row = "<tr><th>a</th><th>b</th></tr>"
+
+    tables = html.fragments_fromstring(convert_html(f"<table>{header_row}{FACT_ROW * 41}</table>"))
+
+    assert [table.text_content() for table in tables] == ["ab" + "IbaiaArga" * 40, "abIbaiaArga"]
+
+
 def test_layout_table_is_replaced_by_its_content():
     table = "<table><tr><td><ul><li>a</li></ul></td><td>b</td></tr></table>"
 

@@ -18,7 +18,12 @@ from hitzontzi.encyclopedia.conversion.inline import (
     render_text,
     wrap_content,
 )
-from hitzontzi.encyclopedia.conversion.tables import get_rows, is_layout_table, render_table
+from hitzontzi.encyclopedia.conversion.tables import (
+    batch_rows,
+    get_rows,
+    is_layout_table,
+    render_table,
+)
 
 
 def render_blocks(parent: HtmlElement) -> list[str]:
@@ -63,9 +68,9 @@ def render_block(element: HtmlElement) -> list[str]:
             cells = element.findall("caption") + [cell for row in get_rows(element) for cell in row]
             return [block for cell in cells for block in render_blocks(cell)]
         case "table":
-            return [render_table(element)]
+            return render_table(element)
         case "ul" | "ol":
-            return [render_list(element)]
+            return render_list(element)
         case "dt":
             return [wrap_content("p", wrap_content("b", render_inline(element)))]
         case "blockquote":
@@ -75,10 +80,12 @@ def render_block(element: HtmlElement) -> list[str]:
     return render_blocks(element)
 
 
-def render_list(element: HtmlElement) -> str:
-    start = get_integer_attribute(element, "start")
-    items = "".join(render_list_item(item) for item in element)
-    return wrap_content(str(element.tag), items, f'start="{start}"' if start else "")
+def render_list(element: HtmlElement) -> list[str]:
+    batches = batch_rows([item_html for item in element if (item_html := render_list_item(item))])
+    if element.tag == "ul":
+        return [f"<ul>{items_html}</ul>" for _, items_html in batches]
+    start = get_integer_attribute(element, "start") or 1
+    return [f'<ol start="{start + index}">{items_html}</ol>' for index, items_html in batches]
 
 
 def render_list_item(item: HtmlElement) -> str:

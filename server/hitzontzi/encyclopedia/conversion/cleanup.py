@@ -47,6 +47,7 @@ def clean_body(body: HtmlElement) -> None:
     """Afterwards an infobox is an <aside>, a hatnote has role="note" and no <span> is left."""
     classify_template_boxes(body)
     clean_children(body)
+    etree.strip_elements(body, "removed", with_tail=False)
     etree.strip_tags(body, "span")
 
 
@@ -72,7 +73,8 @@ def clean_children(parent: HtmlElement) -> None:
         if element.get("role") == "note" or not NOTE_CLASSES.isdisjoint(classes):
             element.set("role", "note")
         elif is_non_content(element) or not REMOVED_CLASSES.isdisjoint(classes):
-            element.drop_tree()
+            # drop_tree() would copy the preceding text for each removed element.
+            element.tag = "removed"
             continue
         elif classes:
             assign_semantic_tag(element, classes)

@@ -37,7 +37,7 @@ def render_text(text: str | None) -> str:
 
 
 def render_children(parent: HtmlElement) -> str:
-    children = (render_element(child) + render_text(child.tail) for child in parent)
+    children = [render_element(child) + render_text(child.tail) for child in parent]
     return render_text(parent.text) + "".join(children)
 
 

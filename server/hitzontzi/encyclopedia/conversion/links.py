@@ -2,6 +2,7 @@
 
 from urllib.parse import unquote, urlsplit
 
+from lxml import etree
 from lxml.html import HtmlElement
 
 from hitzontzi.encyclopedia.titles import encode_title, is_article_title, normalize_title
@@ -26,9 +27,10 @@ def rewrite_links(body: HtmlElement, site_url: str, article_title: str) -> None:
     for link in list(body.iter("a")):
         href = convert_href(link.get("href", ""), site_host)
         if href is None or href == own_path or next(link.iter("img"), None) is not None:
-            link.drop_tag()
+            link.tag = "span"
         else:
             link.set("href", href)
+    etree.strip_tags(body, "span")
 
 
 def convert_href(href: str, site_host: str) -> str | None:

@@ -9,6 +9,8 @@ from lxml.html import HtmlElement
 from hitzontzi.encyclopedia.conversion.attributes import get_integer_attribute
 from hitzontzi.encyclopedia.conversion.inline import render_inline, wrap_content
 
+# The app renders block by block, so a longer table or list is split.
+MAX_ROWS_PER_BLOCK = 40
 MAX_COLUMN_SPAN = 100
 # A longer cell appears only in the first row that it spans.
 MAX_REPEATED_CELL_LENGTH = 200
@@ -37,14 +39,28 @@ def is_layout_table(table: HtmlElement) -> bool:
     return len(rows) == 1 or table.find(".//table") is not None
 
 
-def render_table(table: HtmlElement) -> str:
+def render_table(table: HtmlElement) -> list[str]:
+    """Render one <table> per MAX_ROWS_PER_BLOCK rows, each with the header row."""
     rows = [row for row in position_cells(get_rows(table)) if any(cell.html for cell in row)]
     # Columns that held only colour swatches or icons are empty by now, and are omitted.
     used_columns = sorted({cell.columns.start for row in rows for cell in row if cell.html})
-    rows_html = "".join(f"<tr>{render_cells(row, used_columns)}</tr>" for row in rows)
+    rows_html = [f"<tr>{render_cells(row, used_columns)}</tr>" for row in rows]
+    has_header = len(rows) > 1 and all(cell.tag == "th" for cell in rows[0])
+    header_html = rows_html.pop(0) if has_header else ""
     caption = table.find("caption")
     caption_html = "" if caption is None else wrap_content("caption", render_inline(caption))
-    return f"<table>{caption_html}{rows_html}</table>" if rows else ""
+    return [
+        f"<table>{caption_html if index == 0 else ''}{header_html}{batch_html}</table>"
+        for index, batch_html in batch_rows(rows_html)
+    ]
+
+
+def batch_rows(rows_html: list[str]) -> list[tuple[int, str]]:
+    """Return the index of the first row and the joined HTML of each batch."""
+    return [
+        (index, "".join(rows_html[index : index + MAX_ROWS_PER_BLOCK]))
+        for index in range(0, len(rows_html), MAX_ROWS_PER_BLOCK)
+    ]
 
 
 def position_cells(source_rows: list[list[HtmlElement]]) -> list[list[Cell]]:
