@@ -1,0 +1,8 @@
+/** Lengths are counted in code points, as on the server: `text.length` counts an emoji twice. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function truncateCodePoints(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}
