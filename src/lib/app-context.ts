@@ -1,0 +1,33 @@
+import { createContext, use } from 'react';
+
+import type { Services } from '@/src/lib/services';
+import { HistoryStore } from '@/src/lib/storage/history-store';
+import { ResultCache } from '@/src/lib/storage/result-cache';
+import { SettingsStore } from '@/src/lib/storage/settings-store';
+
+/** The services, and the stores that are built on them. */
+export interface AppContextValue extends Services {
+  settings: SettingsStore;
+  history: HistoryStore;
+  cache: ResultCache;
+}
+
+export const AppContext = createContext<AppContextValue | null>(null);
+
+/** Creates the stores and loads the data that the first screen needs. */
+export async function loadAppContext(services: Services): Promise<AppContextValue> {
+  const settings = new SettingsStore(services.storage);
+  const history = new HistoryStore(services.storage, settings);
+  const cache = new ResultCache(services.storage);
+  await Promise.all([settings.load(), history.load()]);
+  cache.preloadIndex();
+  return { ...services, settings, history, cache };
+}
+
+export function useAppContext(): AppContextValue {
+  const value = use(AppContext);
+  if (!value) {
+    throw new Error('useAppContext was called outside AppProviders.');
+  }
+  return value;
+}

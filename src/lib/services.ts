@@ -1,0 +1,12 @@
+import type { Provider } from '@/src/lib/api/provider';
+import type { Connection } from '@/src/lib/connection';
+import type { Speech } from '@/src/lib/speech/speech';
+import type { KeyValueStorage } from '@/src/lib/storage/key-value-storage';
+
+/** The dependencies that an entry point or a test passes to the app. */
+export interface Services {
+  provider: Provider;
+  speech: Speech;
+  storage: KeyValueStorage;
+  connection: Connection;
+}
