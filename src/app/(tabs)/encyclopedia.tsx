@@ -1,0 +1,1 @@
+export { Screen as default } from '@/src/lib/components/layout/screen';

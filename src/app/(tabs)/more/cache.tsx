@@ -1,0 +1,1 @@
+export { CacheScreen as default } from '@/src/lib/components/more/cache-screen';

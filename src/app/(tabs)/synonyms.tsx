@@ -1,0 +1,1 @@
+export { SynonymsScreen as default } from '@/src/lib/components/synonyms/synonyms-screen';

@@ -1,0 +1,1 @@
+export { LastTabRedirect as default } from '@/src/lib/components/last-tab-redirect';

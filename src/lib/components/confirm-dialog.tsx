@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/src/lib/components/app-text';
+import { Button } from '@/src/lib/components/button';
+import { Card } from '@/src/lib/components/card';
+import { SPACING } from '@/src/lib/theme/dimensions';
+import { useTheme } from '@/src/lib/theme/theme';
+
+interface Props {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  /** Called on cancellation, and before `onConfirm`. */
+  onClose: () => void;
+}
+
+/** Asks for confirmation of a destructive action. */
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  function handleConfirm(): void {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Card aria-modal onAccessibilityEscape={onClose} style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            <AppText color="textMuted">{message}</AppText>
+          </ScrollView>
+          <View style={styles.actions}>
+            <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+            <Button variant="destructive" label={confirmLabel} onPress={handleConfirm} />
+          </View>
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  dialog: { width: '100%', maxWidth: 400, maxHeight: '90%', paddingBottom: SPACING.sm },
+  content: { gap: SPACING.sm, padding: SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,65 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '@/src/lib/theme/dimensions';
+import { useTheme } from '@/src/lib/theme/theme';
+
+// In a shorter window, or with larger text, a fixed header and the keyboard would hide the content.
+const MIN_HEIGHT_FOR_FIXED_HEADER = 600;
+
+interface Props extends PropsWithChildren {
+  /** Stays above the content if the window is tall enough, and scrolls with it otherwise. */
+  header?: ReactNode;
+  /** The pane scrolls to the top when this value changes. */
+  scrollResetKey?: unknown;
+  isRefreshing?: boolean;
+  /** If given, pulling down calls it. Android remounts the content if it is added or removed. */
+  onRefresh?: () => void;
+}
+
+export function ScrollPane({
+  header,
+  scrollResetKey,
+  isRefreshing = false,
+  onRefresh,
+  children,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const isHeaderFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEADER;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <>
+      {isHeaderFixed && header}
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={onRefresh}
+              colors={[colors.primary]}
+              tintColor={colors.primary}
+              progressBackgroundColor={colors.surface}
+            />
+          )
+        }
+      >
+        {!isHeaderFixed && header}
+        <View style={[styles.content, !header && styles.contentWithoutHeader]}>{children}</View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  contentWithoutHeader: { paddingTop: SPACING.md },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/src/lib/components/app-text';
+import { Icon, type IconName } from '@/src/lib/components/icon';
+import { Touchable, type TouchableProps } from '@/src/lib/components/touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
+
+interface ContentProps {
+  title: ReactNode;
+  description?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  maxTitleLines?: number;
+}
+
+/** The layout of a row, for rows that are not themselves pressable. */
+export function ListRowContent({
+  title,
+  description,
+  icon,
+  trailing,
+  maxTitleLines,
+}: ContentProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {icon && <Icon name={icon} />}
+      <View style={styles.text}>
+        <AppText numberOfLines={maxTitleLines}>{title}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+export function ListRow({
+  title,
+  description,
+  icon,
+  trailing,
+  maxTitleLines,
+  ...touchableProps
+}: ContentProps & Partial<TouchableProps> & { title: string }): ReactNode {
+  return (
+    <Touchable aria-label={description ? `${title}, ${description}` : title} {...touchableProps}>
+      <ListRowContent {...{ title, description, icon, trailing, maxTitleLines }} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,101 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '@/src/lib/hooks/use-back-button';
+import { SPACING } from '@/src/lib/theme/dimensions';
+import { useTheme } from '@/src/lib/theme/theme';
+
+const MAX_SHEET_WIDTH = 560;
+
+// The library's default backdrop, background and handle have English accessibility labels.
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.close')}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function Handle(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handleArea}>
+      <View style={[styles.handle, { backgroundColor: colors.border }]} />
+    </View>
+  );
+}
+
+/** A bottom sheet that is open while it is mounted. `onClose` must unmount it. */
+export function Sheet({
+  onClose,
+  children,
+}: PropsWithChildren<{ onClose: () => void }>): ReactNode {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const marginHorizontal = Math.max((width - MAX_SHEET_WIDTH) / 2, insets.left, insets.right);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+  useBackButton(true, onClose);
+
+  // After an unmount, the closing animation also ends in onDismiss. By then, the parent can have
+  // opened another sheet, which must stay open.
+  function handleDismiss(): void {
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      topInset={insets.top + SPACING.lg}
+      style={{ marginHorizontal }}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView>
+        <View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={{ paddingBottom: insets.bottom + SPACING.md }}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: 16, borderTopRightRadius: 16, pointerEvents: 'none' },
+  handleArea: { alignItems: 'center', padding: SPACING.sm },
+  handle: { width: 36, height: 4, borderRadius: 2 },
+});
