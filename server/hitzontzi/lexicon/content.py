@@ -65,6 +65,10 @@ class Source(StrEnum):
     CORE_VOCABULARY = "Hitzontzi core vocabulary (model-written)"
 
 
+def sort_sources(sources: set[Source]) -> list[str]:
+    return [source for source in Source if source in sources]
+
+
 class Sense(ApiModel):
     pos: PartOfSpeech
     translations: list[str]

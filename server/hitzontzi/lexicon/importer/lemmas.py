@@ -1,0 +1,52 @@
+"""Maps inflected forms to lexemes, to count frequencies and to match examples."""
+
+import math
+from collections import defaultdict
+
+from hitzontzi.lexicon.importer.records import Lexeme, SourceData
+from hitzontzi.lexicon.importer.translation_graph import TranslationGraph
+from hitzontzi.lexicon.languages import LANGUAGES_BY_DIRECTION, Language
+from hitzontzi.lexicon.lemmatizer import get_candidates
+from hitzontzi.lexicon.normalization import create_key
+
+
+class LemmaIndex:
+    def __init__(self, data: SourceData, graph: TranslationGraph) -> None:
+        # The sum of a lexeme's best translation weights: high for a word that all sources list.
+        self._attestations: dict[Lexeme, float] = defaultdict(float)
+        for source_language, target_language in LANGUAGES_BY_DIRECTION.values():
+            for lexeme in graph.get_headwords(source_language, target_language):
+                self._attestations[lexeme] += graph.get_best_weight(lexeme, target_language)
+
+        self._lexemes_by_key: dict[tuple[Language, str], list[Lexeme]] = defaultdict(list)
+        for lexeme in self._attestations:
+            self._lexemes_by_key[lexeme.language, create_key(lexeme.term)].append(lexeme)
+
+        self._frequencies: dict[Lexeme, float] = defaultdict(float)
+        for language, form_counts in data.form_counts.items():
+            million_words = sum(form_counts.values()) / 1e6
+            for form, count in form_counts.items():
+                for lexeme, probability in self.find_lemmas(create_key(form), language).items():
+                    self._frequencies[lexeme] += probability * count / million_words
+
+    def find_lemmas(self, key: str, language: Language) -> dict[Lexeme, float]:
+        """Map each lexeme of which `key` can be a form to its probability.
+
+        A well-attested lexeme is more probable: `gara` is a form of `izan` before it is a noun.
+        """
+        weights: dict[Lexeme, float] = {}
+        for candidate in get_candidates(key, language):
+            for lexeme in self._lexemes_by_key.get((language, candidate.key), ()):
+                if candidate.accepts_parts_of_speech([lexeme.pos]):
+                    weight = self._attestations[lexeme] ** 2 * math.exp(-candidate.cost)
+                    weights.setdefault(lexeme, weight)
+        total_weight = sum(weights.values())
+        return {lexeme: weight / total_weight for lexeme, weight in weights.items()}
+
+    def get_frequency(self, lexeme: Lexeme) -> float:
+        """Return the occurrences of the lexeme and its inflected forms per million words."""
+        return self._frequencies.get(lexeme, 0.0)
+
+    def get_key_frequency(self, key: str, language: Language) -> float:
+        """Return the total frequency of all lexemes that have `key`."""
+        return sum(map(self.get_frequency, self._lexemes_by_key.get((language, key), ())))

@@ -1,0 +1,59 @@
+"""Groups the synonyms of a headword by meaning, and labels each group."""
+
+from hitzontzi.lexicon.content import Glosses, Source, SynonymContent, SynonymGroup, sort_sources
+from hitzontzi.lexicon.importer.merged_lexicon import MergedLexicon
+from hitzontzi.lexicon.importer.ranking import get_frequency_factor
+from hitzontzi.lexicon.importer.synonyms import Synonym
+from hitzontzi.lexicon.languages import Language
+
+MAX_GROUP_COUNT = 5
+MAX_SYNONYMS_PER_GROUP = 6
+
+
+def create_synonym_content(synonyms: list[Synonym], lexicon: MergedLexicon) -> SynonymContent:
+    """Put synonyms with the same Spanish gloss in one group. The best synonym labels it."""
+    groups: list[SynonymGroup] = []
+    sources: set[Source] = set()
+    for synonym in sorted(synonyms, key=lambda item: get_sort_key(item, lexicon)):
+        if any(synonym.lexeme.term in group.synonyms for group in groups):
+            continue
+        new_group = create_group(synonym, lexicon)
+        group = next((group for group in groups if is_same_sense(group, new_group)), None)
+        if group is None and len(groups) < MAX_GROUP_COUNT:
+            groups.append(new_group)
+        elif group is not None and len(group.synonyms) < MAX_SYNONYMS_PER_GROUP:
+            group.synonyms.append(synonym.lexeme.term)
+        else:
+            continue
+        sources.update(synonym.sources)
+    return SynonymContent(groups=groups, sources=sort_sources(sources))
+
+
+def get_sort_key(synonym: Synonym, lexicon: MergedLexicon) -> tuple[bool, float]:
+    """Order the core vocabulary's synonyms first, then close and frequent ones."""
+    frequency_factor = get_frequency_factor(synonym.headword, lexicon) * get_frequency_factor(
+        synonym.lexeme, lexicon
+    )
+    return Source.CORE_VOCABULARY not in synonym.sources, -synonym.similarity * frequency_factor
+
+
+def create_group(synonym: Synonym, lexicon: MergedLexicon) -> SynonymGroup:
+    glosses = Glosses(
+        es=find_gloss(synonym, "es", lexicon),
+        fr=find_gloss(synonym, "fr", lexicon),
+        en=find_gloss(synonym, "en", lexicon),
+    )
+    return SynonymGroup(
+        sense=glosses.es, synonyms=[synonym.lexeme.term], pos=synonym.lexeme.pos, glosses=glosses
+    )
+
+
+def find_gloss(synonym: Synonym, language: Language, lexicon: MergedLexicon) -> str | None:
+    gloss = lexicon.graph.find_shared_translation(synonym.headword, synonym.lexeme, language)
+    return gloss.term if gloss else None
+
+
+def is_same_sense(first: SynonymGroup, second: SynonymGroup) -> bool:
+    return first.pos == second.pos and (
+        first.glosses.es == second.glosses.es or first.glosses.en == second.glosses.en is not None
+    )
