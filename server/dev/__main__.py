@@ -29,7 +29,7 @@ def import_missing_lexicon(database_url: str) -> None:
         import_lexicon(engine, settings, Path(source_directory) if source_directory else None)
     except SourceFileError as error:
         click.secho(
-            f"{error}\nImporting the core vocabulary alone. The next start retries the full import.",
+            f"{error}\nImporting the core vocabulary alone; the next start tries again.",
             fg="yellow",
         )
         import_core_vocabulary(engine, settings)
