@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import {
   pressControl,
@@ -31,7 +32,8 @@ test('Back closes the dropdown first', async () => {
 test.each([/^Direction: /, 'Voice input'])('Back closes the sheet of %s first', async (label) => {
   await pressControl(label);
 
-  await pressHardwareBack();
+  // While a modal is open, Android sends Back to it instead of to BackHandler.
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   expect(screen.queryByLabelText('Close')).not.toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'casa' })).toBeOnTheScreen();

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/lib/components/app-text';
 import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
+import { Overlay } from '@/src/lib/components/overlay';
 import { SPACING } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
 
@@ -36,15 +37,7 @@ export function ConfirmDialog({
   }
 
   return (
-    <Modal
-      visible={isOpen}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay isOpen={isOpen} onClose={onClose}>
       <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <Pressable
           role="button"
@@ -52,7 +45,7 @@ export function ConfirmDialog({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Card aria-modal onAccessibilityEscape={onClose} style={styles.dialog}>
+        <Card onAccessibilityEscape={onClose} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}
@@ -65,7 +58,7 @@ export function ConfirmDialog({
           </View>
         </Card>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,16 +1,16 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackButton } from '@/src/lib/hooks/use-back-button';
+import { Overlay } from '@/src/lib/components/overlay';
 import { SPACING } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
 
@@ -49,48 +49,38 @@ export function Sheet({
   onClose,
   children,
 }: PropsWithChildren<{ onClose: () => void }>): ReactNode {
-  const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const marginHorizontal = Math.max((width - MAX_SHEET_WIDTH) / 2, insets.left, insets.right);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
-  useBackButton(true, onClose);
-
-  // After an unmount, the closing animation also ends in onDismiss. By then, the parent can have
-  // opened another sheet, which must stay open.
-  function handleDismiss(): void {
-    if (modalRef.current) {
-      onClose();
-    }
-  }
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityLabel={null}
-      accessibilityRole={null}
-      topInset={insets.top + SPACING.lg}
-      style={{ marginHorizontal }}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView>
-        <View
-          aria-modal
-          onAccessibilityEscape={onClose}
-          style={{ paddingBottom: insets.bottom + SPACING.md }}
+    <Overlay isOpen onClose={onClose}>
+      <GestureHandlerRootView>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          topInset={insets.top + SPACING.lg}
+          style={{ marginHorizontal }}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}
         >
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView>
+            <View
+              onAccessibilityEscape={onClose}
+              style={{ paddingBottom: insets.bottom + SPACING.md }}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Overlay>
   );
 }
 

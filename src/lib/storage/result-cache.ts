@@ -113,9 +113,8 @@ export class ResultCache {
     newSizeBytes: number,
   ): [string, CacheMetadata][] {
     const previous = index.metadataById.get(newId);
-    // Overwriting chunks in place could mix two payloads if the write is interrupted.
-    const entries: [string, CacheMetadata][] =
-      previous && previous.chunkCount > 1 ? [[newId, previous]] : [];
+    // An interrupted overwrite in place would mix the keys of two payloads.
+    const entries: [string, CacheMetadata][] = previous ? [[newId, previous]] : [];
 
     let resultingSizeBytes = index.sizeBytes - (previous?.sizeBytes ?? 0) + newSizeBytes;
     for (const [id, metadata] of index.metadataById) {
