@@ -1,1 +1,1 @@
-export { Screen as default } from '@/src/lib/components/layout/screen';
+export { EncyclopediaScreen as default } from '@/src/lib/components/encyclopedia/encyclopedia-screen';

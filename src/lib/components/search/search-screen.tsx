@@ -24,7 +24,9 @@ interface Props<TDirection extends Direction | null, TPayload> {
   /** Shown above the search field. */
   controls?: ReactNode;
   initialState: ReactNode;
-  renderPayload: (payload: TPayload, isCached: boolean) => ReactNode;
+  renderPayload?: (payload: TPayload, isCached: boolean) => ReactNode;
+  /** Replaces the main pane, for a result that scrolls by itself. In one pane, it hides the field. */
+  mainPane?: ReactNode;
   onSearchOppositeDirection?: (request: LookupRequest<Direction>) => void;
 }
 
@@ -34,7 +36,8 @@ export function SearchScreen<TDirection extends Direction | null, TPayload>({
   fieldLabel,
   controls,
   initialState,
-  renderPayload,
+  renderPayload = () => null,
+  mainPane,
   onSearchOppositeDirection,
 }: Props<TDirection, TPayload>): ReactNode {
   const { t } = useTranslation();
@@ -95,17 +98,21 @@ export function SearchScreen<TDirection extends Direction | null, TPayload>({
   if (!hasTwoPanes) {
     return (
       <Screen>
-        <ScrollPane header={header} scrollResetKey={input} {...refreshProps}>
-          {dropdown || result || recents || initialState}
-        </ScrollPane>
+        {mainPane || (
+          <ScrollPane header={header} scrollResetKey={input} {...refreshProps}>
+            {dropdown || result || recents || initialState}
+          </ScrollPane>
+        )}
       </Screen>
     );
   }
   return (
     <Screen sidePane={<ScrollPane header={header}>{dropdown || recents}</ScrollPane>}>
-      <ScrollPane scrollResetKey={state?.request} {...refreshProps}>
-        {result || initialState}
-      </ScrollPane>
+      {mainPane || (
+        <ScrollPane scrollResetKey={state?.request} {...refreshProps}>
+          {result || initialState}
+        </ScrollPane>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,60 @@
+import { type RefObject, useRef } from 'react';
+import type { FlatList, FlatListProps, View } from 'react-native';
+
+const LAYOUT_TIMEOUT_MS = 1000;
+
+interface RowScrolling<TRow> {
+  listRef: RefObject<FlatList<TRow> | null>;
+  /** For the view at the top of the list's content. */
+  headerRef: RefObject<View | null>;
+  listProps: Partial<FlatListProps<TRow>>;
+  registerRow: (index: number, view: View | null) => void;
+  scrollToRow: (index: number) => void;
+  cancelScrolling: () => void;
+}
+
+/**
+ * Scrolls a row to the top of a virtualized list whose rows vary in height. The list only estimates
+ * the offset of an unmounted row, so the scroll is repeated while further rows are laid out.
+ */
+export function useRowScrolling<TRow>(rowCount: number): RowScrolling<TRow> {
+  const listRef = useRef<FlatList<TRow>>(null);
+  const headerRef = useRef<View>(null);
+  const rowViewsRef = useRef<(View | null)[]>([]);
+  const targetRef = useRef<{ index: number; deadline: number } | null>(null);
+
+  function registerRow(index: number, view: View | null): void {
+    rowViewsRef.current[index] = view;
+  }
+
+  function scrollToRow(index: number): void {
+    targetRef.current = { index, deadline: Date.now() + LAYOUT_TIMEOUT_MS };
+    const rowView = rowViewsRef.current[index];
+    if (!rowView) {
+      listRef.current?.scrollToIndex({ index, animated: false });
+      return;
+    }
+    headerRef.current?.measureInWindow((_headerX, headerY) =>
+      rowView.measureInWindow((_rowX, rowY) =>
+        listRef.current?.scrollToOffset({ offset: rowY - headerY, animated: false }),
+      ),
+    );
+  }
+
+  function cancelScrolling(): void {
+    targetRef.current = null;
+  }
+
+  const listProps: Partial<FlatListProps<TRow>> = {
+    onScrollBeginDrag: cancelScrolling,
+    onScrollToIndexFailed: ({ highestMeasuredFrameIndex }) =>
+      listRef.current?.scrollToIndex({ index: highestMeasuredFrameIndex, animated: false }),
+    onContentSizeChange: () => {
+      const target = targetRef.current;
+      if (target && target.index < rowCount && Date.now() < target.deadline) {
+        scrollToRow(target.index);
+      }
+    },
+  };
+  return { listRef, headerRef, listProps, registerRow, scrollToRow, cancelScrolling };
+}
