@@ -7,12 +7,19 @@ from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
 from typing import Any, NamedTuple
 
+from hitzontzi.lexicon.content import PartOfSpeech
 from hitzontzi.lexicon.inflection import Analysis, Inflection, Morpheme
-from hitzontzi.lexicon.lemmatizer.candidate import Candidate, StemClass
+from hitzontzi.lexicon.lemmatizer.candidate import (
+    FALLBACK_COST,
+    Candidate,
+    StemClass,
+)
 
 # Per million words; keeps the logarithm finite for a headword that the frequency list lacks.
 FREQUENCY_SMOOTHING = 0.5
-IMPORTED_FORM_COST = 5.5
+# A headword whose score is this far below the first one's, 120 times less likely, is still offered.
+SCORE_MARGIN = 4.8
+EXACT_MATCH_BONUS = 3.0
 # An analysis that costs this much more than the best one is still shown.
 ANALYSIS_COST_MARGIN = 1.5
 
@@ -70,14 +77,25 @@ class EntryMatch:
     def inflection(self) -> Inflection | None:
         if self.is_exact:
             return None
-        max_cost = self.readings[0].cost + ANALYSIS_COST_MARGIN
-        sequences = dict.fromkeys(
-            item.morphemes for item in self.readings if item.morphemes and item.cost <= max_cost
-        )
-        # A longer sequence only splits the same ending: -tzeko into -tze and -ko.
-        min_length = min(map(len, sequences), default=0)
-        analyses = [Analysis(morphemes=list(item)) for item in sequences if len(item) == min_length]
-        return Inflection(form=self.form, analyses=analyses)
+        return Inflection(form=self.form, analyses=select_analyses(self.readings))
+
+
+def select_analyses(readings: list[Reading]) -> list[Analysis]:
+    """List the distinct likely analyses among `readings`, which are sorted by cost."""
+    max_cost = readings[0].cost + ANALYSIS_COST_MARGIN
+    sequences = dict.fromkeys(
+        reading.morphemes for reading in readings if reading.morphemes and reading.cost <= max_cost
+    )
+    # A longer sequence only splits the same ending: -tzeko into -tze and -ko.
+    min_length = min(map(len, sequences), default=0)
+    # A name or a determiner expresses no number, even if the headword is also a noun.
+    numberless_features = {items[0].feature for items in sequences if items[0].number is None}
+    return [
+        Analysis(morphemes=list(items))
+        for items in sequences
+        if len(items) == min_length
+        and not (items[0].number and items[0].feature in numberless_features)
+    ]
 
 
 def can_be_imported_form(candidate: Candidate) -> bool:
@@ -87,10 +105,12 @@ def can_be_imported_form(candidate: Candidate) -> bool:
 
 def get_readings(candidate: Candidate, row: LexiconRow) -> Iterator[Reading]:
     if row.form_analyses is None:
-        if candidate.cost == 0 or candidate.accepts_parts_of_speech(row.parts_of_speech):
+        # Most sources label a name as a common noun.
+        implied_parts = [PartOfSpeech.PROPER_NOUN] if row.headword[0].isupper() else []
+        if candidate.accepts_parts_of_speech([*row.parts_of_speech, *implied_parts]):
             yield Reading(row, candidate.morphemes, candidate.cost)
     elif candidate.cost == 0 or (row.is_finite_verb and can_be_imported_form(candidate)):
-        cost = candidate.cost + IMPORTED_FORM_COST
+        cost = candidate.cost + FALLBACK_COST
         yield Reading(row, (), cost)
         for analysis in map(Analysis.model_validate, row.form_analyses):
             yield Reading(row, (*analysis.morphemes, *candidate.morphemes), cost)
@@ -109,4 +129,10 @@ def rank_matches(
         EntryMatch(form, sorted(readings, key=lambda reading: reading.cost))
         for readings in readings_by_headword.values()
     ]
-    return sorted(matches, key=lambda match: (not match.is_exact, -match.score))
+    matches.sort(key=lambda match: (not match.is_exact, -match.score))
+    return [match for match in matches if match.score >= matches[0].score - SCORE_MARGIN]
+
+
+def select_likeliest_match(matches: list[EntryMatch]) -> EntryMatch:
+    """Prefer an exact headword, unless it is a rare homograph: zen is izan, not Zen Buddhism."""
+    return max(matches, key=lambda match: match.score + EXACT_MATCH_BONUS * match.is_exact)

@@ -9,7 +9,15 @@ EDIT_ALPHABET = ascii_lowercase + " -"
 # Groups of spellings that sound alike to a learner; the empty one marks a silent letter.
 CONFUSABLE_SPELLINGS: dict[Language, list[tuple[str, ...]]] = {
     "eu": [("s", "z", "x"), ("ts", "tz", "z"), ("r", "rr"), ("j", "i"), ("h", "")],
-    "es": [("s", "z", "c"), ("b", "v"), ("g", "j"), ("ll", "y"), ("r", "rr"), ("h", "")],
+    "es": [
+        ("s", "z", "c"),
+        ("b", "v"),
+        ("g", "j"),
+        ("ll", "y"),
+        ("r", "rr"),
+        ("h", ""),
+        *zip("aeiou", "áéíóú", strict=True),
+    ],
     "fr": [("s", "ss", "c"), ("o", "au", "eau"), ("an", "en"), ("f", "ph"), ("e", "é", "è", "ê")],
     "en": [("ie", "ei"), ("ee", "ea", "i"), ("f", "ph"), ("c", "k", "ck")],
 }
@@ -47,13 +55,19 @@ def get_homophones(key: str, language: Language) -> set[str]:
     }
 
 
+def get_transpositions(key: str) -> set[str]:
+    return {
+        key[:index] + key[index + 1] + key[index] + key[index + 2 :]
+        for index in range(len(key) - 1)
+    }
+
+
 def get_single_edits(key: str) -> set[str]:
     """Return each deletion, transposition, substitution and insertion of one letter."""
-    edits = set()
+    edits = get_transpositions(key)
     for index in range(len(key) + 1):
         head, tail = key[:index], key[index:]
         edits.add(head + tail[1:])
-        edits.add(head + tail[1:2] + tail[:1] + tail[2:])
         edits.update(head + letter + tail[1:] for letter in EDIT_ALPHABET)
         edits.update(head + letter + tail for letter in EDIT_ALPHABET)
     return edits

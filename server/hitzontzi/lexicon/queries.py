@@ -9,7 +9,13 @@ from hitzontzi.database import fetch_rows
 from hitzontzi.lexicon.languages import LexiconDirection, get_source_language
 from hitzontzi.lexicon.lemmatizer import get_candidates
 from hitzontzi.lexicon.lemmatizer.candidate import Candidate
-from hitzontzi.lexicon.matching import EntryMatch, LexiconRow, can_be_imported_form, rank_matches
+from hitzontzi.lexicon.matching import (
+    EntryMatch,
+    LexiconRow,
+    can_be_imported_form,
+    rank_matches,
+    select_likeliest_match,
+)
 from hitzontzi.lexicon.models import Entry, InflectedForm
 from hitzontzi.lexicon.query_variants import get_query_variants
 
@@ -72,5 +78,6 @@ def find_matches(direction: LexiconDirection, term: str) -> list[EntryMatch]:
 
 
 def find_entries(direction: LexiconDirection, terms: list[str]) -> dict[str, EntryMatch]:
-    """Map each of `terms`, as given, to its best entry. Terms without an entry are omitted."""
-    return {term: matches[0] for term, matches in resolve_terms(direction, terms).items()}
+    """Map each of `terms`, as given, to its likeliest entry. Terms without one are omitted."""
+    matches_by_term = resolve_terms(direction, terms)
+    return {term: select_likeliest_match(matches) for term, matches in matches_by_term.items()}

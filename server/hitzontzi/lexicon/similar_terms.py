@@ -10,13 +10,14 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from hitzontzi.database import fetch_rows
 from hitzontzi.lexicon.languages import LexiconDirection, get_source_language
-from hitzontzi.lexicon.misspellings import get_homophones, get_single_edits
+from hitzontzi.lexicon.misspellings import get_homophones, get_single_edits, get_transpositions
 from hitzontzi.lexicon.models import Entry
 from hitzontzi.lexicon.normalization import create_key, remove_diacritics
 from hitzontzi.lexicon.queries import find_entries
 from hitzontzi.lexicon.query_variants import strip_function_word, strip_punctuation
 
 MAX_SIMILAR_TERM_COUNT = 5
+MAX_SIMILAR_PHRASE_COUNT = 2
 # A longer key is a sentence, and has thousands of single edits.
 MAX_KEY_LENGTH = 32
 MIN_SIMILARITY = 0.65
@@ -39,9 +40,21 @@ CANDIDATES_STATEMENT: Executable = union_all(
 
 
 def find_similar_terms(direction: LexiconDirection, term: str) -> list[str]:
-    """List headwords by ascending edit distance from `term`, then by descending frequency."""
+    """List the headwords with a similar spelling and, for a phrase, those of its words."""
+    key = strip_function_word(strip_punctuation(create_key(term)), get_source_language(direction))
+    headwords = find_similar_spellings(direction, key)
+    if len(words := key.replace("-", " ").split()) > 1:
+        word_matches = find_entries(direction, words).values()
+        headwords = [
+            *headwords[:MAX_SIMILAR_PHRASE_COUNT],
+            *(item.headword for item in word_matches),
+        ]
+    return list(dict.fromkeys(headwords))[:MAX_SIMILAR_TERM_COUNT]
+
+
+def find_similar_spellings(direction: LexiconDirection, accented_key: str) -> list[str]:
+    """List headwords by ascending edit distance, then by descending frequency."""
     language = get_source_language(direction)
-    accented_key = strip_function_word(strip_punctuation(create_key(term)), language)
     key = remove_diacritics(accented_key)
     if not key or len(key) > MAX_KEY_LENGTH:
         return []
@@ -49,14 +62,15 @@ def find_similar_terms(direction: LexiconDirection, term: str) -> list[str]:
     spellings = list(homophones | get_single_edits(key))
     parameters = {"direction": direction, "key": key, "spellings": spellings}
 
+    # These spellings are few enough to lemmatize, which finds a misspelled inflected form.
+    forms = list((homophones | get_transpositions(accented_key)) - {accented_key})
     ranked_terms = [
-        (HOMOPHONE_DISTANCE, -match.frequency, match.headword)
-        for match in find_entries(direction, list(homophones - {accented_key})).values()
+        (HOMOPHONE_DISTANCE if form in homophones else 1, -match.frequency, match.headword)
+        for form, match in find_entries(direction, forms).items()
     ]
     for entry_key, headword, frequency in fetch_rows(CANDIDATES_STATEMENT, parameters):
         if entry_key != key and entry_key in homophones:
             ranked_terms.append((HOMOPHONE_DISTANCE, -frequency, headword))
         elif OSA.normalized_similarity(key, entry_key) >= MIN_SIMILARITY:
             ranked_terms.append((OSA.distance(key, entry_key), -frequency, headword))
-    headwords = dict.fromkeys(headword for _, _, headword in sorted(ranked_terms))
-    return list(headwords)[:MAX_SIMILAR_TERM_COUNT]
+    return [headword for _, _, headword in sorted(ranked_terms)]

@@ -47,6 +47,7 @@ def format_morpheme(morpheme):
         ("azkarregi", "azkar", "adb.", "-egi excessive"),
         ("etorriko", "etorri", "ad.", "-ko future_participle"),
         ("joango", "joan", "ad.", "-go future_participle"),
+        ("beharko", "behar izan", "ad.", "-ko future_participle"),
         ("eginda", "egin", "ad.", "-da stative_participle"),
         ("irakurtzen", "irakurri", "ad.", "-tzen imperfective_participle"),
         ("idazten", "idatzi", "ad.", "-ten imperfective_participle"),
@@ -58,14 +59,18 @@ def format_morpheme(morpheme):
         ("etor", "etorri", "ad.", "etor verb_root"),
         ("nator", "etorri", "ad.", "nator present"),
         ("zen", "izan", "ad.", "zen past"),
-        ("dagoela", "egon", "ad.", "dago present + -(e)la completive"),
-        ("datorrela", "etorri", "ad.", "dator present + -(e)la completive"),
-        ("direlako", "izan", "ad.", "dira present + -(e)lako causal"),
-        ("dudan", "ukan", "ad.", "dut present + -(e)n relative"),
-        ("nintzenean", "izan", "ad.", "nintzen past + -(e)nean temporal"),
+        ("dagoela", "egon", "ad.", "dago present + -ela completive"),
+        ("dela", "izan", "ad.", "da present + -ela completive"),
+        ("daitekeen", "izan", "ad.", "daiteke potential + -en relative"),
+        ("dioela", "esan", "ad.", "dio present + -ela completive"),
+        ("diola", "ukan", "ad.", "dio present + -la completive"),
+        ("datorrela", "etorri", "ad.", "dator present + -ela completive"),
+        ("direlako", "izan", "ad.", "dira present + -elako causal"),
+        ("dudan", "ukan", "ad.", "dut present + -n relative"),
+        ("nintzenean", "izan", "ad.", "nintzen past + -nean temporal"),
         ("badakit", "jakin", "ad.", "dakit present + ba- condition_or_affirmation"),
         ("baikara", "izan", "ad.", "gara present + bait- causal"),
-        ("duena", "ukan", "ad.", "du present + -(e)n relative + -a absolutive singular"),
+        ("duena", "ukan", "ad.", "du present + -en relative + -a absolutive singular"),
         ("nirekin", "ni", "izord.", "-rekin comitative"),
         ("zutaz", "zu", "izord.", "-taz instrumental"),
         ("honetan", "hau", "det.", "honetan inessive"),
@@ -127,6 +132,13 @@ def test_a_suffix_requires_its_part_of_speech(form, headword, pos):
 )
 def test_a_form_that_violates_stem_phonology_does_not_resolve(form, headword):
     assert get_analyses(form, headword, "iz.") is None
+
+
+@pytest.mark.parametrize(
+    ("form", "headword"), [("dioela", "ukan"), ("diola", "esan"), ("dirala", "izan")]
+)
+def test_a_finite_verb_with_the_wrong_linking_vowel_does_not_resolve(form, headword):
+    assert get_analyses(form, headword, "ad.") is None
 
 
 @settings(derandomize=True, deadline=None)

@@ -31,6 +31,16 @@ def test_a_verb_form_with_a_person_prefix_is_finite(parse_lines):
     assert [row["key"] for row in rows if row["is_finite_verb"]] == ["daroa", "daroak"]
 
 
+def test_the_label_of_a_verbs_auxiliary_is_not_a_form(parse_lines):
+    assert parse_lines(create_line("margotu|du", "verb")) == []
+
+
+def test_the_forms_of_a_reconstructed_verb_belong_to_its_dictionary_headword(parse_lines):
+    [row] = parse_lines(create_line("edin|bekit", "verb"))
+
+    assert row["lemma_key"] == "izan"
+
+
 def test_a_pronoun_table_is_skipped_because_it_covers_several_lemmas(parse_lines):
     assert parse_lines(create_line("gu|guri|zuri", "pron")) == []
 

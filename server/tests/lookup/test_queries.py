@@ -28,6 +28,14 @@ def test_find_entries_maps_each_known_term_to_its_best_entry(app, engine):
     assert headwords == {"Etxera": "etxe", "noa": "joan"}
 
 
+def test_find_entries_prefers_a_frequent_lemma_to_a_rare_homograph(app, engine):
+    insert_entry(engine, "zen", frequency=2)
+    insert_entry(engine, "izan", pos="ad.", frequency=50000)
+
+    with app.app_context():
+        assert find_entries("eu-es", ["zen"])["zen"].headword == "izan"
+
+
 def test_no_lookup_fails_when_connections_are_dropped_under_load(app, engine):
     insert_entry(engine, "etxe")
     status_codes, terminated_count = set(), 0

@@ -13,6 +13,10 @@ from hitzontzi.lexicon.normalization import create_key
 
 # A table cell is one word, followed by the addressee's gender in informal forms: "duk (m)".
 TABLE_CELL = re.compile(r"([\w-]{2,})(?: \([mf]\))?")
+# Cells that are not forms: the label of a verb's auxiliary, and bare feminine endings.
+TABLE_LABELS = frozenset({"da", "du", "dio", "zaio", "na", "nan", "nake"})
+# Grammars file some auxiliary forms under reconstructed verbs, which dictionaries lack.
+HEADWORD_BY_RECONSTRUCTED_VERB = {"edin": "izan", "edun": "izan"}
 # The tables of these parts of speech cover several lemmas each: that of ni lists hitaz.
 SHARED_TABLE_HEADING = re.compile(r"<i>(pron|det)</i>")
 VERB_HEADING = "<i>verb</i>"
@@ -60,9 +64,9 @@ def parse_inflected_forms(path: Path) -> Iterator[dict[str, Any]]:
                 # Every non-finite form starts like its lemma; a finite one starts with a person.
                 has_person_prefix = key.startswith(PERSON_PREFIXES) and key[0] != headword_key[0]
                 is_finite_verb = has_person_prefix and VERB_HEADING in definition
-                rows[key, headword_key]["is_finite_verb"] |= is_finite_verb
+                rows[key, get_lemma_key(headword_key)]["is_finite_verb"] |= is_finite_verb
         for arguments, tense, lemma in FINITE_FORM_GLOSS.findall(definition):
-            row = rows[headword_key, create_key(lemma)]
+            row = rows[headword_key, get_lemma_key(lemma)]
             row["is_finite_verb"] = True
             if analysis := parse_analysis(headword_key, arguments, tense):
                 row["analyses"].append(analysis.model_dump(mode="json"))
@@ -71,8 +75,13 @@ def parse_inflected_forms(path: Path) -> Iterator[dict[str, Any]]:
             yield {"key": key, "lemma_key": lemma_key, **row}
 
 
+def get_lemma_key(lemma: str) -> str:
+    return HEADWORD_BY_RECONSTRUCTED_VERB.get(lemma, lemma)
+
+
 def parse_table_cells(cells: list[str]) -> list[str]:
-    return [match[1] for cell in cells if (match := TABLE_CELL.fullmatch(cell))]
+    matches = map(TABLE_CELL.fullmatch, cells)
+    return [match[1] for match in matches if match and match[1] not in TABLE_LABELS]
 
 
 def parse_analysis(key: str, arguments: str, tense: str) -> Analysis | None:

@@ -8,26 +8,23 @@ from hitzontzi.lexicon.inflection import GrammaticalFeature, Morpheme
 from hitzontzi.lexicon.lemmatizer import phonology
 from hitzontzi.lexicon.lemmatizer.candidate import (
     ALL_STEM_CLASSES,
+    COMMON_COST,
+    DETERMINERS,
+    FALLBACK_COST,
+    FINITE_VERBS,
+    RARE_COST,
+    VERBS,
     Candidate,
     IrregularForm,
     StemClass,
 )
 from hitzontzi.lexicon.lemmatizer.conjugations import generate_finite_forms
 from hitzontzi.lexicon.lemmatizer.pronouns import IRREGULAR_PRONOUNS, generate_pronoun_forms
-from hitzontzi.lexicon.lemmatizer.suffixes import (
-    COMMON_COST,
-    DETERMINERS,
-    FINITE_VERBS,
-    RARE_COST,
-    SUFFIXES,
-    VERBS,
-    Suffix,
-)
+from hitzontzi.lexicon.lemmatizer.suffixes import SUFFIXES, Suffix
 
 MAX_MORPHEME_COUNT = 4
-MIN_BASE_LENGTH = 2
+MIN_STEM_LENGTH = 2
 IRREGULAR_FORM_COST = 0.5
-FALLBACK_LEMMA_COST = 5.0
 VOWELS = "aeiou"
 CONSONANTS = "bcdfghjklmnñpqrstvwxyz"
 AFFIRMATIVE_PREFIX = Morpheme(affix="ba-", feature=GrammaticalFeature.CONDITION_OR_AFFIRMATION)
@@ -49,10 +46,9 @@ def expand_linking_letter(suffix: Suffix) -> list[Suffix]:
 def index_suffixes() -> dict[str, list[tuple[Suffix, Morpheme]]]:
     suffixes_by_spelling = defaultdict(list)
     for suffix in chain.from_iterable(map(expand_linking_letter, SUFFIXES)):
-        # Grammars cite a subordinating suffix with its linking vowel, as in -(e)la.
-        linking_vowel = "(e)" if suffix.stem_classes == FINITE_VERBS else ""
-        affix = f"-{linking_vowel}{suffix.spelling}"
-        morpheme = Morpheme(affix=affix, feature=suffix.feature, number=suffix.number)
+        morpheme = Morpheme(
+            affix=f"-{suffix.spelling}", feature=suffix.feature, number=suffix.number
+        )
         suffixes_by_spelling[suffix.spelling].append((suffix, morpheme))
     return dict(suffixes_by_spelling)
 
@@ -95,26 +91,48 @@ def remove_affixes(outer: Candidate) -> Iterator[Candidate]:
 
 def match_irregular_forms(outer: Candidate) -> Iterator[Candidate]:
     for form in IRREGULAR_FORMS_BY_KEY.get(outer.key, ()):
-        if form.stem_class in outer.stem_classes:
-            stem_classes = VERBS if form.stem_class == StemClass.FINITE_VERB else ALL_STEM_CLASSES
+        if form.stem_class in outer.stem_classes and has_valid_linking_vowel(form, outer):
+            # Sources disagree on the part of speech of pronouns, so any one is accepted.
+            stem_classes = VERBS if form.morpheme.agreement else ALL_STEM_CLASSES - FINITE_VERBS
             for index, lemma_key in enumerate(form.lemma_keys):
-                cost = IRREGULAR_FORM_COST + index * FALLBACK_LEMMA_COST
+                cost = IRREGULAR_FORM_COST + index * FALLBACK_COST
                 yield outer.remove_morpheme(form.morpheme, lemma_key, stem_classes, cost)
 
 
+def has_valid_linking_vowel(form: IrregularForm, outer: Candidate) -> bool:
+    """A verb's final o takes e unless it marks the dative: dioela is esan, diola is ukan."""
+    agreement = form.morpheme.agreement
+    suffixes = [item.affix for item in outer.morphemes if item.affix and item.affix[0] == "-"]
+    if not (agreement and suffixes and form.key.endswith("o")):
+        return True
+    return suffixes[0].startswith("-e") == (agreement.indirect_object is None)
+
+
 def remove_suffix(outer: Candidate) -> Iterator[Candidate]:
-    for length in range(min(MAX_SUFFIX_LENGTH, len(outer.key) - MIN_BASE_LENGTH), 0, -1):
+    for length in range(min(MAX_SUFFIX_LENGTH, len(outer.key) - 1), 0, -1):
         base, spelling = outer.key[:-length], outer.key[-length:]
         for suffix, morpheme in SUFFIXES_BY_SPELLING.get(spelling, ()):
             if suffix.result_class not in outer.stem_classes:
                 continue
-            for stem in suffix.restore_stems(base, spelling):
-                if suffix.follows and stem[-1] not in suffix.follows:
-                    continue
-                stem_classes = suffix.stem_classes
-                if stem in IRREGULAR_PRONOUNS:
-                    stem_classes -= DETERMINERS
-                yield outer.remove_morpheme(morpheme, stem, stem_classes, suffix.cost)
+            cost = suffix.cost + (suffix.stacking_cost if outer.morphemes else 0)
+            for stem in find_stems(base, suffix):
+                inner = outer.remove_morpheme(morpheme, stem, suffix.stem_classes, cost)
+                yield exclude_pronoun(inner) if stem in IRREGULAR_PRONOUNS else inner
+
+
+def find_stems(base: str, suffix: Suffix) -> list[str]:
+    return [
+        stem
+        for stem in suffix.restore_stems(base, suffix.spelling)
+        if len(stem) >= MIN_STEM_LENGTH and (not suffix.follows or stem[-1] in suffix.follows)
+    ]
+
+
+def exclude_pronoun(candidate: Candidate) -> Candidate:
+    """Keep only the pronoun's homographs (hori, yellow), which have little of its frequency."""
+    return candidate._replace(
+        stem_classes=candidate.stem_classes - DETERMINERS, cost=candidate.cost + RARE_COST
+    )
 
 
 def remove_prefix(outer: Candidate) -> Iterator[Candidate]:

@@ -1,11 +1,17 @@
 """A possible reading of a word form."""
 
-from collections.abc import Iterable
 from enum import StrEnum, auto
 from typing import NamedTuple
 
 from hitzontzi.lexicon.content import PartOfSpeech
 from hitzontzi.lexicon.inflection import Morpheme
+
+# A cost is how unlikely a reading is, on the scale of the natural logarithm of a word's frequency.
+COMMON_COST = 1.0
+UNCOMMON_COST = 2.5
+RARE_COST = 4.0
+# Exceeds any difference in frequency, so the reading counts only if no other one has an entry.
+FALLBACK_COST = 30.0
 
 
 class StemClass(StrEnum):
@@ -26,6 +32,15 @@ class StemClass(StrEnum):
 
 
 ALL_STEM_CLASSES = frozenset(StemClass)
+NOMINALS = frozenset({StemClass.NOUN, StemClass.ADJECTIVE, StemClass.DECLINABLE})
+NAMES = frozenset({StemClass.NAME})
+DETERMINERS = frozenset({StemClass.DETERMINER})
+PLACES = frozenset({StemClass.NAME, StemClass.ADVERB})
+GRADABLES = frozenset({StemClass.ADJECTIVE, StemClass.ADVERB})
+VERBS = frozenset({StemClass.VERB})
+FINITE_VERBS = frozenset({StemClass.FINITE_VERB})
+ADVERBIAL_CASES = frozenset({StemClass.ADVERBIAL_CASE})
+
 STEM_CLASS_BY_PART_OF_SPEECH: dict[str, StemClass] = {
     PartOfSpeech.NOUN: StemClass.NOUN,
     PartOfSpeech.PROPER_NOUN: StemClass.NAME,
@@ -45,7 +60,7 @@ class Candidate(NamedTuple):
     stem_classes: frozenset[StemClass] = ALL_STEM_CLASSES
     # From the lemma outwards; empty if the form is the lemma or has no explanation.
     morphemes: tuple[Morpheme, ...] = ()
-    # How unlikely the reading is, on the scale of the natural logarithm of a word's frequency.
+    # 0 only for the form as its own lemma.
     cost: float = 0
 
     def remove_morpheme(
@@ -54,7 +69,7 @@ class Candidate(NamedTuple):
         """Return the reading in which `key` consists of `stem` and `morpheme`."""
         return Candidate(stem, stem_classes, (morpheme, *self.morphemes), self.cost + cost)
 
-    def accepts_parts_of_speech(self, parts_of_speech: Iterable[str]) -> bool:
+    def accepts_parts_of_speech(self, parts_of_speech: list[str]) -> bool:
         return any(
             STEM_CLASS_BY_PART_OF_SPEECH.get(part, StemClass.INVARIABLE) in self.stem_classes
             for part in parts_of_speech

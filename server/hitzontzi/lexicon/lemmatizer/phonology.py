@@ -8,6 +8,7 @@ import re
 
 # A final r doubles before a vowel (lur, lurra), except in this closed class (ur, ura).
 SINGLE_R_STEM = re.compile(r"\b(h?ur|zur|or|paper|plater|plazer|(e|edo)?zer|(i|edo)?nor)$")
+VERB_WITHOUT_LINKING_VOWEL = re.compile(r"(a|[^k]e|gu|zu)$")
 # bait- merges with the verb's first consonant: bait- + da = baita.
 VERB_ONSET_BY_CAUSAL_PREFIX = {"baitz": "z", "bait": "d", "baik": "g", "bain": "n", "bail": "l"}
 
@@ -55,17 +56,22 @@ def restore_verbal_noun_stems(base: str, suffix: str) -> list[str]:
     return [base + "n"]
 
 
-def restore_finite_verbs(base: str, _suffix: str) -> list[str]:
-    """Undo the changes before a subordinating suffix, all of which start with n or l."""
+def restore_compound_verb(base: str, _suffix: str) -> list[str]:
+    """Restore the izan that a compound verb drops in the future: behar-ko, from behar izan."""
+    return [base + " izan"]
+
+
+def restore_finite_verbs(base: str, suffix: str) -> list[str]:
+    """Undo the changes before a subordinating suffix, with or without its linking e."""
+    if suffix.startswith("e"):
+        if base.endswith("rr"):
+            return [base[:-1]]  # dator, datorr-ela
+        if base.endswith(("d", "r")):
+            return [base + "a"]  # dira, dir-ela
+        return [] if VERB_WITHOUT_LINKING_VOWEL.search(base) else [base]  # dago, dago-ela
     verbs = [base + "n"]  # zuen, zue-la
-    if base.endswith(("a", "e", "io", "gu", "zu")) and not base.endswith(("da", "ra")):
-        verbs.append(base)  # dugu, dugu-la
     if base.endswith("da"):
         verbs.append(base[:-2] + "t")  # dut, duda-la
-    elif base.endswith("rre"):
-        verbs.append(base[:-2])  # dator, datorre-la
-    elif base.endswith(("de", "re")):
-        verbs.append(base[:-1] + "a")  # dira, dire-la
-    elif base.endswith("e") and not base.endswith(("ae", "ee", "gue", "zue", "te")):
-        verbs.append(base[:-1])  # dago, dagoe-la
+    elif base.endswith("o") or (VERB_WITHOUT_LINKING_VOWEL.search(base) and base[-2:] != "ra"):
+        verbs.append(base)  # dugu, dugu-la
     return verbs

@@ -6,21 +6,22 @@ from typing import NamedTuple
 from hitzontzi.lexicon.inflection import GrammaticalFeature as Feature
 from hitzontzi.lexicon.inflection import GrammaticalNumber as Number
 from hitzontzi.lexicon.lemmatizer import phonology
-from hitzontzi.lexicon.lemmatizer.candidate import StemClass
+from hitzontzi.lexicon.lemmatizer.candidate import (
+    ADVERBIAL_CASES,
+    COMMON_COST,
+    DETERMINERS,
+    FINITE_VERBS,
+    GRADABLES,
+    NAMES,
+    NOMINALS,
+    PLACES,
+    RARE_COST,
+    UNCOMMON_COST,
+    VERBS,
+    StemClass,
+)
 from hitzontzi.lexicon.lemmatizer.cases import CASES, LOCAL_CASES, Case
 
-COMMON_COST = 1.0
-UNCOMMON_COST = 2.5
-RARE_COST = 4.0
-
-NOMINALS = frozenset({StemClass.NOUN, StemClass.ADJECTIVE, StemClass.DECLINABLE})
-NAMES = frozenset({StemClass.NAME})
-DETERMINERS = frozenset({StemClass.DETERMINER})
-PLACES = frozenset({StemClass.NAME, StemClass.ADVERB})
-GRADABLES = frozenset({StemClass.ADJECTIVE, StemClass.ADVERB})
-VERBS = frozenset({StemClass.VERB})
-FINITE_VERBS = frozenset({StemClass.FINITE_VERB})
-ADVERBIAL_CASES = frozenset({StemClass.ADVERBIAL_CASE})
 DECLINABLE = StemClass.DECLINABLE
 
 
@@ -33,6 +34,8 @@ class Suffix(NamedTuple):
     # The letters that the stem may end with; empty for any letter.
     follows: str = ""
     cost: float = COMMON_COST
+    # Added if another suffix follows, so that a lexicalized stem wins: gizonezko-ak, not gizon.
+    stacking_cost: float = UNCOMMON_COST
     restore_stems: Callable[[str, str], list[str]] = phonology.restore_nominal_stems
 
 
@@ -44,6 +47,7 @@ NOMINAL_SUFFIXES = (
     Suffix("tzat", Feature.PROLATIVE, NOMINALS | NAMES | VERBS),
     Suffix("agatik", Feature.MOTIVATIVE, NOMINALS | DETERMINERS, number=Number.SINGULAR),
     Suffix("etarik", Feature.ABLATIVE, NOMINALS | DETERMINERS, number=Number.PLURAL),
+    Suffix("(e)rat", Feature.ALLATIVE, NOMINALS, number=Number.SINGULAR),
     Suffix("ko", Feature.RELATIONAL, ADVERBIAL_CASES, DECLINABLE),
     Suffix("ago", Feature.COMPARATIVE, GRADABLES, DECLINABLE),
     Suffix("en", Feature.SUPERLATIVE, GRADABLES, DECLINABLE),
@@ -69,9 +73,10 @@ PARTICIPLE_SUFFIXES = (
     Suffix("dako", Feature.ATTRIBUTIVE_PARTICIPLE, VERBS, DECLINABLE, follows="nl"),
     Suffix("(r)iko", Feature.ATTRIBUTIVE_PARTICIPLE, VERBS, DECLINABLE),
     Suffix("(e)z", Feature.MODAL_PARTICIPLE, VERBS),
+    Suffix("ko", Feature.FUTURE_PARTICIPLE, VERBS, restore_stems=phonology.restore_compound_verb),
 )
 VERBAL_NOUN_SUFFIXES = tuple(
-    suffix._replace(restore_stems=phonology.restore_verbal_noun_stems)
+    suffix._replace(stacking_cost=0, restore_stems=phonology.restore_verbal_noun_stems)
     for nominalizer in ("te", "tze")
     for suffix in (
         Suffix(nominalizer, Feature.VERBAL_NOUN, VERBS, DECLINABLE),
@@ -83,7 +88,8 @@ VERBAL_NOUN_SUFFIXES = tuple(
     )
 )
 SUBORDINATING_SUFFIXES = tuple(
-    suffix._replace(restore_stems=phonology.restore_finite_verbs)
+    suffix._replace(spelling=vowel + suffix.spelling, restore_stems=phonology.restore_finite_verbs)
+    for vowel in ("", "e")
     for suffix in (
         Suffix("la", Feature.COMPLETIVE, FINITE_VERBS),
         Suffix("nik", Feature.COMPLETIVE, FINITE_VERBS),
