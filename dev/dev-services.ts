@@ -4,10 +4,13 @@ import { z } from 'zod';
 
 import { FAKE_PROVIDER_MODES, FakeProvider } from '@/dev/fake-provider';
 import { FAKE_SPEECH_MODES, FakeSpeech } from '@/dev/fake-speech';
+import { KeyValueScreenshots } from '@/dev/key-value-screenshots';
 import { createHttpProvider } from '@/src/lib/api/http-provider';
 import type { Provider } from '@/src/lib/api/provider';
 import { deviceConnection } from '@/src/lib/connection';
 import type { Services } from '@/src/lib/services';
+import { getDeviceDescription } from '@/src/lib/suggestions/device-description';
+import { pickJpegImage } from '@/src/lib/suggestions/image-picker';
 
 /** The dev server runs on the host that serves the bundle, which a phone on the LAN can reach. */
 function getDevServerUrl(): string {
@@ -30,5 +33,7 @@ export function createDevServices(): Services {
     speech: new FakeSpeech(speechMode),
     storage: AsyncStorage,
     connection: deviceConnection,
+    screenshots: new KeyValueScreenshots(AsyncStorage, () => pickJpegImage({ base64: true })),
+    deviceDescription: getDeviceDescription(),
   };
 }

@@ -37,6 +37,7 @@ function filterByPrefix(terms: string[], prefix: string): string[] {
 /** Returns canned records. `mode` applies to each call that starts after it is set. */
 export class FakeProvider implements Provider {
   readonly receivedSuggestions: SuggestionRequest[] = [];
+  readonly screenshotsBySuggestionId = new Map<string, Uint8Array>();
 
   constructor(public mode: (typeof FAKE_PROVIDER_MODES)[number] = 'ok') {}
 
@@ -102,8 +103,9 @@ export class FakeProvider implements Provider {
     this.receivedSuggestions.push(request);
   }
 
-  async uploadScreenshot(): Promise<void> {
+  async uploadScreenshot(suggestionId: string, image: Uint8Array): Promise<void> {
     await this.simulateRequest();
+    this.screenshotsBySuggestionId.set(suggestionId, image);
   }
 
   private simulateRequest(): Promise<void> {

@@ -1,7 +1,12 @@
+import { fromByteArray } from 'base64-js';
+
 import { FakeProvider } from '@/dev/fake-provider';
 import { FakeSpeech } from '@/dev/fake-speech';
+import { KeyValueScreenshots } from '@/dev/key-value-screenshots';
 import { FakeConnection } from '@/test/fake-connection';
 import { FakeStorage } from '@/test/fake-storage';
+
+export const PICKED_IMAGE = Uint8Array.of(1, 2, 3);
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -11,6 +16,10 @@ export function createTestServices() {
     speech: new FakeSpeech(),
     storage: new FakeStorage(),
     connection: new FakeConnection(),
+    screenshots: new KeyValueScreenshots(new FakeStorage(), async () => ({
+      base64: fromByteArray(PICKED_IMAGE),
+    })),
+    deviceDescription: { appVersion: '1.2.3', operatingSystem: 'Android 15', model: 'Pixel 8' },
   };
 }
 

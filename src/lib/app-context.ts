@@ -4,12 +4,16 @@ import type { Services } from '@/src/lib/services';
 import { HistoryStore } from '@/src/lib/storage/history-store';
 import { ResultCache } from '@/src/lib/storage/result-cache';
 import { SettingsStore } from '@/src/lib/storage/settings-store';
+import { SuggestionStore } from '@/src/lib/storage/suggestion-store';
+import { SuggestionSender } from '@/src/lib/suggestions/sender';
 
 /** The services, and the stores that are built on them. */
 export interface AppContextValue extends Services {
   settings: SettingsStore;
   history: HistoryStore;
   cache: ResultCache;
+  suggestions: SuggestionStore;
+  suggestionSender: SuggestionSender;
 }
 
 export const AppContext = createContext<AppContextValue | null>(null);
@@ -19,9 +23,11 @@ export async function loadAppContext(services: Services): Promise<AppContextValu
   const settings = new SettingsStore(services.storage);
   const history = new HistoryStore(services.storage, settings);
   const cache = new ResultCache(services.storage);
-  await Promise.all([settings.load(), history.load()]);
+  const suggestions = new SuggestionStore(services.storage, services.screenshots);
+  const suggestionSender = new SuggestionSender(suggestions, services);
+  await Promise.all([settings.load(), history.load(), suggestions.initialize()]);
   cache.preloadIndex();
-  return { ...services, settings, history, cache };
+  return { ...services, settings, history, cache, suggestions, suggestionSender };
 }
 
 export function useAppContext(): AppContextValue {

@@ -4,6 +4,8 @@ import { createHttpProvider } from '@/src/lib/api/http-provider';
 import { deviceConnection } from '@/src/lib/connection';
 import type { Services } from '@/src/lib/services';
 import { deviceSpeech } from '@/src/lib/speech/device-speech';
+import { getDeviceDescription } from '@/src/lib/suggestions/device-description';
+import { deviceScreenshots } from '@/src/lib/suggestions/device-screenshots';
 
 export function createProductionServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -15,5 +17,7 @@ export function createProductionServices(): Services {
     speech: deviceSpeech,
     storage: AsyncStorage,
     connection: deviceConnection,
+    screenshots: deviceScreenshots,
+    deviceDescription: getDeviceDescription(),
   };
 }

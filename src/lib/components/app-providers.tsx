@@ -60,6 +60,8 @@ export function AppProviders({
     void loadAppContext(services).then(setContext);
   }, [services]);
 
+  useEffect(() => context?.suggestionSender.startSending(), [context]);
+
   useEffect(() => {
     if (isReady) {
       hideSplashScreen();

@@ -1,0 +1,1 @@
+export { SuggestionsScreen as default } from '@/src/lib/components/suggestions/suggestions-screen';

@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/src/lib/components/app-text';
+import { AppTextInput } from '@/src/lib/components/app-text-input';
+import { Card } from '@/src/lib/components/card';
+import { CharacterCounter } from '@/src/lib/components/character-counter';
+import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
+import type { SubmitError } from '@/src/lib/storage/suggestion-store';
+import { getBodyLength, MAX_BODY_LENGTH, MIN_BODY_LENGTH } from '@/src/lib/suggestions/message';
+import { SPACING } from '@/src/lib/theme/dimensions';
+import { useTheme } from '@/src/lib/theme/theme';
+
+const BORDER_WIDTH = 2;
+const LENGTH_LIMITS = { min: MIN_BODY_LENGTH, max: MAX_BODY_LENGTH };
+
+interface Props {
+  value: string;
+  placeholder: string;
+  error: SubmitError | null;
+  onChange: (value: string) => void;
+}
+
+export function BodyField({ value, placeholder, error, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = getBodyLength(value);
+  const errorMessage = error && t(`suggestions.errors.${error}`, LENGTH_LIMITS);
+  const validBorderColor = isFocused ? colors.primary : colors.surface;
+  useAnnouncement(errorMessage);
+
+  return (
+    <Card style={[styles.card, { borderColor: error ? colors.error : validBorderColor }]}>
+      <AppTextInput
+        aria-label={t('suggestions.message')}
+        multiline
+        value={value}
+        placeholder={placeholder}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+      <View style={styles.footer}>
+        <CharacterCounter length={length} limit={MAX_BODY_LENGTH} />
+        {(errorMessage !== null || length < MIN_BODY_LENGTH) && (
+          <AppText variant="caption" color={error ? 'error' : 'textMuted'}>
+            {errorMessage ?? t('suggestions.minimumLength', LENGTH_LIMITS)}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md - BORDER_WIDTH, borderWidth: BORDER_WIDTH },
+  input: { minHeight: 96, maxHeight: 200, padding: 0, textAlignVertical: 'top' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});
