@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import ceil from 'lodash/ceil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,12 @@ import { TOOLS } from '@/src/lib/tools';
 /** Rounds up, so that a cache with entries never shows 0 MB. */
 function convertToMegabytes(sizeBytes: number): number {
   return ceil(sizeBytes / BYTES_PER_MEGABYTE, 2);
+}
+
+function formatSize(t: TFunction, sizeBytes: number): string {
+  return sizeBytes < BYTES_PER_MEGABYTE
+    ? t('cache.kilobytes', { size: Math.ceil(sizeBytes / 1000) })
+    : t('cache.megabytes', { size: convertToMegabytes(sizeBytes) });
 }
 
 export function CacheUsageCard({ usage }: { usage: CacheUsage }): ReactNode {
@@ -51,9 +58,7 @@ export function CacheUsageCard({ usage }: { usage: CacheUsage }): ReactNode {
         <View key={tool} accessible style={styles.legendRow}>
           <View style={[styles.swatch, { backgroundColor: CHART_COLOR_BY_TOOL[tool] }]} />
           <AppText style={styles.toolName}>{t(`tabs.${tool}`)}</AppText>
-          <AppText color="textMuted">
-            {t('cache.size', { size: convertToMegabytes(sizeBytesByTool[tool]) })}
-          </AppText>
+          <AppText color="textMuted">{formatSize(t, sizeBytesByTool[tool])}</AppText>
         </View>
       ))}
     </Card>
