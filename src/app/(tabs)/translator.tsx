@@ -1,1 +1,1 @@
-export { Screen as default } from '@/src/lib/components/layout/screen';
+export { TranslatorScreen as default } from '@/src/lib/components/translator/translator-screen';

@@ -1,0 +1,111 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+
+import { countCodePoints } from '@/src/lib/code-points';
+import { AppText } from '@/src/lib/components/app-text';
+import { AppTextInput } from '@/src/lib/components/app-text-input';
+import { Card } from '@/src/lib/components/card';
+import { CharacterCounter } from '@/src/lib/components/character-counter';
+import { IconButton } from '@/src/lib/components/icon-button';
+import { MicrophoneButton } from '@/src/lib/components/voice/microphone-button';
+import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
+import { MAX_QUERY_LENGTH_BY_TOOL } from '@/src/lib/lookup/lookup';
+import type { TranslatorLanguage } from '@/src/lib/lookup/translation-definition';
+import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
+import { useTheme } from '@/src/lib/theme/theme';
+
+const MIN_INPUT_HEIGHT = 76;
+// A longer text scrolls inside the input, so that Translate fits above the keyboard.
+const MAX_WINDOW_HEIGHT_FRACTION = 0.18;
+const BORDER_WIDTH = 2;
+const PADDING = SPACING.md - BORDER_WIDTH;
+
+interface Props {
+  language: TranslatorLanguage;
+  text: string;
+  onChangeText: (text: string) => void;
+  onTranscript: (transcript: string) => void;
+  onClear: () => void;
+  onFocus: () => void;
+}
+
+/** Has no maxLength, which would silently truncate pasted text. */
+export function SourceTextField({
+  language,
+  text,
+  onChangeText,
+  onTranscript,
+  onClear,
+  onFocus,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  const length = countCodePoints(text);
+  const limit = MAX_QUERY_LENGTH_BY_TOOL.translator;
+  const error = length > limit ? t('lookup.failure.queryTooLong', { limit }) : null;
+  const validBorderColor = isFocused ? colors.primary : colors.surface;
+  useAnnouncement(error);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    onFocus();
+  }
+
+  function handleClear(): void {
+    onClear();
+    inputRef.current?.focus();
+  }
+
+  return (
+    <Card style={[styles.field, { borderColor: error ? colors.error : validBorderColor }]}>
+      <AppTextInput
+        ref={inputRef}
+        aria-label={t('translator.inputLabel')}
+        placeholder={t(`translator.placeholder.${language}`)}
+        value={text}
+        multiline
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        disableFullscreenUI
+        textAlignVertical="top"
+        onChangeText={onChangeText}
+        onFocus={handleFocus}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { maxHeight: Math.max(maxHeight, MIN_INPUT_HEIGHT) }]}
+      />
+      {error && (
+        <AppText variant="caption" color="error" style={styles.error}>
+          {error}
+        </AppText>
+      )}
+      <View style={styles.footer}>
+        <View style={styles.counter}>
+          <CharacterCounter length={length} limit={limit} />
+        </View>
+        {text !== '' && (
+          <IconButton icon="close" label={t('translator.clear')} onPress={handleClear} />
+        )}
+        <MicrophoneButton language={language} onComplete={onTranscript} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 0, padding: 0, borderWidth: BORDER_WIDTH },
+  input: {
+    minHeight: MIN_INPUT_HEIGHT,
+    paddingHorizontal: PADDING,
+    paddingTop: PADDING,
+    paddingBottom: 0,
+  },
+  error: { paddingHorizontal: PADDING, paddingTop: SPACING.sm },
+  footer: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
+  counter: { flex: 1, paddingLeft: PADDING },
+});
