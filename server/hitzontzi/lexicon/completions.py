@@ -2,7 +2,7 @@
 
 import sys
 
-from sqlalchemy import ColumnElement, Executable, bindparam, func, literal_column, select
+from sqlalchemy import Boolean, ColumnElement, Executable, bindparam, func, literal_column, select
 
 from hitzontzi.database import fetch_rows
 from hitzontzi.lexicon.languages import LexiconDirection, get_source_language
@@ -17,7 +17,7 @@ def create_statement(prefix_condition: ColumnElement[bool]) -> Executable:
     return (
         select(Entry.headword)
         .where(Entry.direction == bindparam("direction"), prefix_condition)
-        .where(Entry.key.like(bindparam("accent_pattern")))
+        .where(bindparam("is_ascii", type_=Boolean) | Entry.key.like(bindparam("accent_pattern")))
         .order_by(Entry.frequency.desc(), Entry.key)
         # The planner chooses an ordered index only if it can see the limit.
         .limit(literal_column(str(MAX_COMPLETION_COUNT)))
@@ -50,6 +50,7 @@ def fetch_completions(direction: LexiconDirection, key: str) -> list[str]:
         "direction": direction,
         "prefix": prefix,
         "upper_bound": prefix + chr(sys.maxunicode),
+        "is_ascii": key.isascii(),
         "accent_pattern": create_accent_pattern(key),
     }
     return [row.headword for row in fetch_rows(statement, parameters)]
