@@ -9,6 +9,10 @@ from hitzontzi.hunspell import Hunspell
 from hitzontzi.lexicon.languages import TranslatorLanguage
 from hitzontzi.segmentation.sentences import split_sentences
 from hitzontzi.segmentation.words import Word, find_words
+from hitzontzi.spelling.hunspell_errors import (
+    find_basque_false_negatives,
+    find_spanish_false_positives,
+)
 from hitzontzi.spelling.replacements import find_replacements
 from hitzontzi.spelling.schemas import Misspelling
 
@@ -24,13 +28,7 @@ def find_misspellings(
 ) -> list[Misspelling]:
     """List every occurrence. A word that is not reached before the timeout has no replacements."""
     deadline = time.monotonic() + REPLACEMENT_TIMEOUT_SECONDS
-    # Hunspell accepts an abbreviation only with its full stop, and ignores that of other words.
-    spellings = {
-        word: f"{word.text}." if text.startswith(".", word.end) else word.text
-        for word in select_checked_words(text, language)
-    }
-    correct_spellings = set(hunspell.filter_correct(set(spellings.values())))
-    words = [word for word, spelling in spellings.items() if spelling not in correct_spellings]
+    words = find_misspelled_words(text, language, hunspell)
     replacements = find_replacements([word.text for word in words], language, hunspell, deadline)
     return [
         Misspelling(
@@ -41,6 +39,21 @@ def find_misspellings(
         )
         for word in words
     ]
+
+
+def find_misspelled_words(
+    text: str, language: TranslatorLanguage, hunspell: Hunspell
+) -> list[Word]:
+    words = select_checked_words(text, language)
+    # Hunspell accepts an abbreviation only with its full stop, and ignores that of other words.
+    spellings = {f"{word.text}." if text.startswith(".", word.end) else word.text for word in words}
+    accepted_words = {spelling.removesuffix(".") for spelling in hunspell.filter_correct(spellings)}
+    if language == "eu":
+        accepted_words -= find_basque_false_negatives(accepted_words, hunspell)
+    else:
+        rejected_words = {word.text for word in words} - accepted_words
+        accepted_words |= find_spanish_false_positives(rejected_words, hunspell)
+    return [word for word in words if word.text not in accepted_words]
 
 
 def select_checked_words(text: str, language: TranslatorLanguage) -> list[Word]:

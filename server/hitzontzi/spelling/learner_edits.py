@@ -6,6 +6,9 @@ from dataclasses import dataclass
 
 from hitzontzi.lexicon.languages import TranslatorLanguage
 
+TYPICAL_EDIT_COST = 1
+TRANSPOSITION_COST = 2
+
 
 @dataclass(frozen=True)
 class Edit:
@@ -19,11 +22,10 @@ class Edit:
     cost: float
 
 
-def create_edit(pattern: str, *substitutes: str, cost: float = 1) -> Edit:
+def create_edit(pattern: str, *substitutes: str, cost: float = TYPICAL_EDIT_COST) -> Edit:
     return Edit(re.compile(pattern), substitutes, cost)
 
 
-TRANSPOSITION_COST = 2
 VOWEL = "[aeiouáéíóú]"
 FRONT_VOWEL = "[eiéí]"
 
@@ -49,7 +51,11 @@ EDITS_BY_LANGUAGE = {
     ),
     "es": (
         *COMMON_EDITS,
-        *(create_edit(f"[{pair}]", *pair, cost=0.5) for pair in ("aá", "eé", "ií", "oó", "uúü")),
+        create_edit("[aáà]", "a", "á", cost=0.5),
+        create_edit("[eéè]", "e", "é", cost=0.5),
+        create_edit("[iíì]", "i", "í", cost=0.5),
+        create_edit("[oóò]", "o", "ó", cost=0.5),
+        create_edit("[uúüù]", "u", "ú", "ü", cost=0.5),
         create_edit(f"[sz](?={FRONT_VOWEL})", "c"),
         create_edit(f"[sz]|c(?={FRONT_VOWEL})", "s", "z"),
         create_edit("[szcx]", "s", "z", "c", "x", cost=2),
@@ -64,6 +70,8 @@ EDITS_BY_LANGUAGE = {
         create_edit("cc", "x"),
         create_edit("[kq]", "c", "qu"),
         create_edit("tx", "ch"),
+        create_edit(f"c(?={VOWEL})", "ch", cost=2),
+        create_edit(f"l(?={VOWEL})", "ll", cost=2),
     ),
 }
 

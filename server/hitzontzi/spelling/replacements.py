@@ -2,6 +2,7 @@
 
 import math
 import time
+from collections.abc import Callable
 from itertools import islice
 
 from rapidfuzz.distance import OSA
@@ -10,10 +11,12 @@ from hitzontzi.hunspell import Hunspell
 from hitzontzi.lexicon.languages import Direction, TranslatorLanguage
 from hitzontzi.lexicon.queries import find_entries
 from hitzontzi.segmentation.words import copy_capitalization
-from hitzontzi.spelling.learner_edits import apply_one_edit, apply_two_edits
+from hitzontzi.spelling.keyboard_edits import generate_keyboard_edits
+from hitzontzi.spelling.learner_edits import TYPICAL_EDIT_COST, apply_one_edit, apply_two_edits
 
 MAX_REPLACEMENTS = 3
-MAX_WORD_LENGTH = 40
+MAX_WORD_LENGTH = 32
+MAX_EDIT_DISTANCE = 2
 MAX_TWO_EDIT_SPELLINGS = 200
 
 # Costs and scores are in units of log10(frequency).
@@ -35,51 +38,55 @@ def find_replacements(
 ) -> dict[str, list[str]]:
     """Return the replacements of each word. No search starts after the monotonic `deadline`.
 
-    The fast search runs first for all words. The slow search runs only for those that it left
-    without a candidate that the lexicon contains.
+    The searches run in order of increasing duration. Each runs only for the words that do not
+    yet have a candidate that the lexicon contains.
     """
-    candidates: dict[str, Candidates] = {word: {} for word in words}
-    searched_words = [word for word in candidates if len(word) <= MAX_WORD_LENGTH]
-    for word in searched_words:
-        if time.monotonic() < deadline:
-            candidates[word] = run_fast_search(word.lower(), language, hunspell)
-    frequencies = load_frequencies(list(candidates.values()), language)
-
-    unresolved_words = [
-        word for word in searched_words if not frequencies.keys() & candidates[word]
+    searches: list[Callable[[str], Candidates]] = [
+        lambda word: search_learner_edits(word, language, hunspell),
+        lambda word: search_other_edits(word, language, hunspell),
+        lambda word: search_with_suggest(word, hunspell, deadline),
     ]
-    for word in unresolved_words:
-        if time.monotonic() < deadline:
-            slow_candidates = run_slow_search(word.lower(), language, hunspell, deadline)
-            candidates[word] = slow_candidates | candidates[word]
-    frequencies |= load_frequencies([candidates[word] for word in unresolved_words], language)
-
+    candidates: dict[str, Candidates] = {word: {} for word in words}
+    frequencies: dict[str, float] = {}
+    pending_words = [word for word in candidates if len(word) <= MAX_WORD_LENGTH]
+    for search in searches:
+        for word in pending_words:
+            if time.monotonic() < deadline:
+                candidates[word] = search(word.lower()) | candidates[word]
+        frequencies |= load_frequencies([candidates[word] for word in pending_words], language)
+        pending_words = [
+            word for word in pending_words if not frequencies.keys() & candidates[word]
+        ]
     return {word: rank_candidates(word, costs, frequencies) for word, costs in candidates.items()}
 
 
-def run_fast_search(word: str, language: TranslatorLanguage, hunspell: Hunspell) -> Candidates:
+def search_learner_edits(word: str, language: TranslatorLanguage, hunspell: Hunspell) -> Candidates:
     """Try one learner edit, and an initial capital for a name that is typed in lower case."""
-    costs = {word.capitalize(): 1.0, **apply_one_edit(word, language)}
+    costs = {word.capitalize(): TYPICAL_EDIT_COST, **apply_one_edit(word, language)}
     return {spelling: costs[spelling] for spelling in hunspell.filter_correct(costs)}
 
 
-def run_slow_search(
-    word: str, language: TranslatorLanguage, hunspell: Hunspell, deadline: float
-) -> Candidates:
-    """Try Hunspell's `suggest`, a missing space and two learner edits."""
-    candidates: Candidates = {
-        spelling: ARBITRARY_EDIT_COST * OSA.distance(word, spelling)
-        for spelling in hunspell.suggest_replacements(word, deadline)
-    }
+def search_other_edits(word: str, language: TranslatorLanguage, hunspell: Hunspell) -> Candidates:
+    """Try one keyboard edit, two learner edits and a missing space."""
+    costs: Candidates = dict.fromkeys(generate_keyboard_edits(word), ARBITRARY_EDIT_COST)
+    costs.update(islice(apply_two_edits(word, language).items(), MAX_TWO_EDIT_SPELLINGS))
+    candidates = {spelling: costs[spelling] for spelling in hunspell.filter_correct(costs)}
 
     splits = [(word[:index], word[index:]) for index in range(2, len(word) - 1)]
     correct_parts = set(hunspell.filter_correct(part for parts in splits for part in parts))
     for parts in filter(correct_parts.issuperset, splits):
         candidates[" ".join(parts)] = WORD_SPLIT_COST
+    return candidates
 
-    costs = apply_two_edits(word, language)
-    spellings = hunspell.filter_correct(islice(costs, MAX_TWO_EDIT_SPELLINGS))
-    return candidates | {spelling: costs[spelling] for spelling in spellings}
+
+def search_with_suggest(word: str, hunspell: Hunspell, deadline: float) -> Candidates:
+    """Return the results of `suggest` that resemble `word` and do not add a hyphen to it."""
+    return {
+        spelling: ARBITRARY_EDIT_COST * distance
+        for spelling in hunspell.suggest_replacements(word, deadline)
+        if (distance := OSA.distance(word, spelling)) <= MAX_EDIT_DISTANCE
+        and spelling.count("-") <= word.count("-")
+    }
 
 
 def load_frequencies(

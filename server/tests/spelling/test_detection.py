@@ -2,6 +2,7 @@ import pytest
 from limits import parse
 
 from hitzontzi.spelling.routes import RATE_LIMIT
+from tests.lexicon_rows import insert_entry
 
 
 def check_spelling(client, text, language="eu"):
@@ -27,6 +28,7 @@ def test_misspelling_has_offsets_and_a_replacement(client):
         ("eu", "Idatzi etchea@example.org helbidera edo ikusi https://example.org/etchea"),
         ("eu", "XVIII. MENDEA"),
         ("eu", "q) привет 你好 😀"),
+        ("es", "Cierra los ojitos."),
         ("es", "La Sra. Xqzaber compró pan, leche, etc. para el nin\u0303o."),
     ],
 )
@@ -39,6 +41,37 @@ def test_text_without_misspellings(client, language, text):
 )
 def test_capitalized_first_word_of_a_sentence_is_checked(client, text):
     assert [item["word"] for item in check_spelling(client, text)] == ["Etchera"]
+
+
+@pytest.mark.parametrize("word", ["faltarle", "depositárselo", "Permítame", "síganme", "vámonos"])
+def test_spanish_verb_with_enclitic_pronouns_is_correct(client, word):
+    assert check_spelling(client, word, "es") == []
+
+
+@pytest.mark.parametrize("word", ["faltárle", "depositarselo", "permitame", "vamonos"])
+def test_spanish_verb_with_enclitic_pronouns_needs_the_right_accent(client, word):
+    assert [item["word"] for item in check_spelling(client, word, "es")] == [word]
+
+
+def test_spanish_headword_that_hunspell_lacks_is_correct(client, engine):
+    insert_entry(engine, "fotoperiodo", direction="es-eu")
+
+    assert check_spelling(client, "Fotoperiodo y fotoperiodos", "es") == []
+
+
+def test_accepted_basque_form_one_edit_from_a_common_word_is_reported(client, engine):
+    insert_entry(engine, "bakarrik", pos="adb.", frequency=1000)
+
+    [misspelling] = check_spelling(client, "Bakarik nago.")
+
+    assert misspelling["replacements"][0] == "Bakarrik"
+
+
+def test_basque_headword_one_edit_from_a_common_word_is_correct(client, engine):
+    insert_entry(engine, "hari")
+    insert_entry(engine, "harri", frequency=1000)
+
+    assert check_spelling(client, "hari") == []
 
 
 def test_each_occurrence_is_reported(client):
