@@ -86,6 +86,12 @@ def test_an_unambiguous_form_has_one_analysis(form, headword, pos, expected):
     ("form", "headword", "pos", "expected"),
     [
         ("etxeak", "etxe", "iz.", {"-ak absolutive plural", "-ak ergative singular"}),
+        (
+            "etxeok",
+            "etxe",
+            "iz.",
+            {"-ok absolutive proximal_plural", "-ok ergative proximal_plural"},
+        ),
         ("handien", "handi", "adj.", {"-en superlative", "-en genitive plural"}),
         ("lagunekin", "lagun", "iz.", {"-ekin comitative plural", "-ekin comitative indefinite"}),
         ("zatoz", "etorri", "ad.", {"zatoz present", "zatoz imperative"}),

@@ -42,7 +42,13 @@ class Suffix(NamedTuple):
 NOMINAL_SUFFIXES = (
     Suffix("a", Feature.ABSOLUTIVE, NOMINALS | DETERMINERS | VERBS, number=Number.SINGULAR),
     Suffix("ak", Feature.ABSOLUTIVE, NOMINALS | DETERMINERS | VERBS, number=Number.PLURAL),
-    Suffix("ok", Feature.ABSOLUTIVE, NOMINALS | DETERMINERS, number=Number.PROXIMAL_PLURAL),
+    Suffix(
+        "ok",
+        Feature.ABSOLUTIVE,
+        NOMINALS | DETERMINERS,
+        number=Number.PROXIMAL_PLURAL,
+        cost=UNCOMMON_COST,
+    ),
     Suffix("(r)ik", Feature.PARTITIVE, NOMINALS | DETERMINERS | NAMES),
     Suffix("tzat", Feature.PROLATIVE, NOMINALS | NAMES | VERBS),
     Suffix("agatik", Feature.MOTIVATIVE, NOMINALS | DETERMINERS, number=Number.SINGULAR),
