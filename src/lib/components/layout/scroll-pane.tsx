@@ -1,6 +1,14 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ViewportContext } from '@/src/lib/components/layout/scroll-anchor';
 import { SPACING } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
 
@@ -28,6 +36,13 @@ export function ScrollPane({
   const { height, fontScale } = useWindowDimensions();
   const isHeaderFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEADER;
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const scrollOffsetRef = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const viewport = useMemo(
+    () => ({ height: viewportHeight, scrollViewRef, contentRef, scrollOffsetRef }),
+    [viewportHeight],
+  );
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
@@ -40,6 +55,9 @@ export function ScrollPane({
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
+        scrollEventThrottle={16}
+        onScroll={(event) => (scrollOffsetRef.current = event.nativeEvent.contentOffset.y)}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         refreshControl={
           onRefresh && (
             <RefreshControl
@@ -52,8 +70,12 @@ export function ScrollPane({
           )
         }
       >
-        {!isHeaderFixed && header}
-        <View style={[styles.content, !header && styles.contentWithoutHeader]}>{children}</View>
+        <View ref={contentRef}>
+          {!isHeaderFixed && header}
+          <View style={[styles.content, !header && styles.contentWithoutHeader]}>
+            <ViewportContext value={viewport}>{children}</ViewportContext>
+          </View>
+        </View>
       </ScrollView>
     </>
   );
