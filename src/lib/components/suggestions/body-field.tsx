@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { AppText } from '@/src/lib/components/app-text';
 import { AppTextInput } from '@/src/lib/components/app-text-input';
@@ -16,13 +16,14 @@ const BORDER_WIDTH = 2;
 const LENGTH_LIMITS = { min: MIN_BODY_LENGTH, max: MAX_BODY_LENGTH };
 
 interface Props {
+  ref: Ref<TextInput>;
   value: string;
   placeholder: string;
   error: SubmitError | null;
   onChange: (value: string) => void;
 }
 
-export function BodyField({ value, placeholder, error, onChange }: Props): ReactNode {
+export function BodyField({ ref, value, placeholder, error, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -34,6 +35,7 @@ export function BodyField({ value, placeholder, error, onChange }: Props): React
   return (
     <Card style={[styles.card, { borderColor: error ? colors.error : validBorderColor }]}>
       <AppTextInput
+        ref={ref}
         aria-label={t('suggestions.message')}
         multiline
         value={value}

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAppContext } from '@/src/lib/app-context';
@@ -26,6 +26,7 @@ export function SuggestionForm(): ReactNode {
   const draft = useStore(suggestions.state, (state) => state.draft);
   const [error, setError] = useState<SubmitError | null>(null);
   const [isPickingImage, setIsPickingImage] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const deviceInfo = { ...deviceDescription, language: i18n.language };
   const isTooLong = findBodyError(draft.body) === 'tooLong';
 
@@ -49,6 +50,8 @@ export function SuggestionForm(): ReactNode {
     const result = await suggestions.submitDraft(deviceInfo);
     if (result !== 'queued') {
       setError(result);
+      // Focusing scrolls the field and its error into view.
+      inputRef.current?.focus();
       return;
     }
     suggestionSender.sendDueMessages();
@@ -67,6 +70,7 @@ export function SuggestionForm(): ReactNode {
         onSelect={(category) => updateDraft({ category })}
       />
       <BodyField
+        ref={inputRef}
         value={draft.body}
         placeholder={t(`suggestions.placeholders.${draft.category}`)}
         error={isTooLong ? 'tooLong' : error}
