@@ -1,8 +1,11 @@
 """The words that the Hunspell dictionaries classify incorrectly."""
 
 import re
+from collections.abc import Collection
+from itertools import chain
 
 from hitzontzi.hunspell import Hunspell
+from hitzontzi.lexicon.languages import TranslatorLanguage
 from hitzontzi.lexicon.queries import find_entries
 from hitzontzi.spelling.learner_edits import TYPICAL_EDIT_COST, apply_one_edit
 
@@ -21,21 +24,20 @@ VERB_WITH_PRONOUN_PATTERNS = (
 UNACCENTED_VOWELS = str.maketrans("áéíóú", "aeiou")
 
 
-def find_spanish_false_positives(rejected_words: set[str], hunspell: Hunspell) -> set[str]:
-    """Return the lexicon's headwords and their plurals, diminutives, and verbs with pronouns."""
-    headwords = {
-        word
-        for word, match in find_entries("es-eu", list(rejected_words)).items()
-        if match.headword in {word, word.lower(), word.lower().removesuffix("s")}
-    }
-    return headwords | {
-        word for word in rejected_words if hunspell.filter_correct(get_base_forms(word.lower()))
-    }
+def filter_correct_spellings(
+    spellings: Collection[str], language: TranslatorLanguage, hunspell: Hunspell
+) -> list[str]:
+    """Also accept the Spanish diminutives and verbs with enclitic pronouns that Hunspell lacks."""
+    if language != "es":
+        return hunspell.filter_correct(spellings)
+    forms = {spelling: [spelling, *get_base_forms(spelling)] for spelling in spellings}
+    correct_forms = set(hunspell.filter_correct(chain(*forms.values())))
+    return [spelling for spelling in spellings if correct_forms.intersection(forms[spelling])]
 
 
 def get_base_forms(word: str) -> list[str]:
-    diminutive = DIMINUTIVE.fullmatch(word)
-    return [diminutive.expand(r"\1\2")] if diminutive else strip_pronouns(word)
+    diminutive = DIMINUTIVE.fullmatch(word.lower())
+    return [diminutive.expand(r"\1\2")] if diminutive else strip_pronouns(word.lower())
 
 
 def strip_pronouns(word: str) -> list[str]:
@@ -44,6 +46,16 @@ def strip_pronouns(word: str) -> list[str]:
     word = re.sub("monos$", "mosnos", word)
     matches = (pattern.fullmatch(word) for pattern in VERB_WITH_PRONOUN_PATTERNS)
     return [match[1].translate(UNACCENTED_VOWELS) for match in matches if match]
+
+
+def find_spanish_false_positives(rejected_words: set[str], hunspell: Hunspell) -> set[str]:
+    """Return the correct derived forms, and the lexicon's headwords and their plurals."""
+    headwords = {
+        word
+        for word, match in find_entries("es-eu", list(rejected_words)).items()
+        if match.headword in {word, word.lower(), word.lower().removesuffix("s")}
+    }
+    return headwords.union(filter_correct_spellings(rejected_words, "es", hunspell))
 
 
 def find_basque_false_negatives(accepted_words: set[str], hunspell: Hunspell) -> set[str]:

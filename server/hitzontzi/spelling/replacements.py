@@ -11,6 +11,7 @@ from hitzontzi.hunspell import Hunspell
 from hitzontzi.lexicon.languages import Direction, TranslatorLanguage
 from hitzontzi.lexicon.queries import find_entries
 from hitzontzi.segmentation.words import copy_capitalization
+from hitzontzi.spelling.hunspell_errors import filter_correct_spellings
 from hitzontzi.spelling.keyboard_edits import generate_keyboard_edits
 from hitzontzi.spelling.learner_edits import TYPICAL_EDIT_COST, apply_one_edit, apply_two_edits
 
@@ -63,7 +64,8 @@ def find_replacements(
 def search_learner_edits(word: str, language: TranslatorLanguage, hunspell: Hunspell) -> Candidates:
     """Try one learner edit, and an initial capital for a name that is typed in lower case."""
     costs = {word.capitalize(): TYPICAL_EDIT_COST, **apply_one_edit(word, language)}
-    return {spelling: costs[spelling] for spelling in hunspell.filter_correct(costs)}
+    spellings = filter_correct_spellings(costs, language, hunspell)
+    return {spelling: costs[spelling] for spelling in spellings}
 
 
 def search_other_edits(word: str, language: TranslatorLanguage, hunspell: Hunspell) -> Candidates:

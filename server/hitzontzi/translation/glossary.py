@@ -6,13 +6,19 @@ from hitzontzi.lexicon.queries import find_entries
 from hitzontzi.segmentation.words import find_words
 from hitzontzi.translation.schemas import GlossaryItem
 
+# Basque expresses these articles and prepositions with suffixes, so no word translates them.
+OMITTED_WORDS_BY_DIRECTION = {
+    "es-eu": {"el", "la", "los", "las", "a", "al", "de", "del", "en", "con", "por", "para"}
+}
+
 
 def create_glossary(text: str, direction: Direction) -> list[GlossaryItem]:
     """List each distinct word that has a dictionary entry, in order of first occurrence."""
     first_occurrences: dict[str, str] = {}
     for word in find_words(text):
         first_occurrences.setdefault(word.text.lower(), word.text)
-    terms = list(first_occurrences.values())
+    omitted_words = OMITTED_WORDS_BY_DIRECTION.get(direction, set())
+    terms = [term for key, term in first_occurrences.items() if key not in omitted_words]
     matches = find_entries(direction, terms)
     return [
         GlossaryItem(

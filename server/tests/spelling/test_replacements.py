@@ -38,6 +38,7 @@ def one_word_hunspell(tmp_path):
         ("eu", "liburtegia", "liburutegia"),
         ("es", "biblixteca", "biblioteca"),
         ("es", "dìa", "día"),
+        ("es", "berla", "verla"),
         ("es", "tambien", "también"),
         ("es", "ospital", "hospital"),
         ("es", "bentana", "ventana"),

@@ -116,6 +116,15 @@ def test_glossary_lists_each_known_word_once_with_its_headword(client, engine):
     ]
 
 
+def test_glossary_omits_spanish_articles_and_prepositions(client, engine):
+    insert_entry(engine, "la", direction="es-eu")
+    insert_entry(engine, "casa", direction="es-eu")
+
+    glossary = post_text(client, "La casa", "es", "eu").json["glossary"]
+
+    assert [item["word"] for item in glossary] == ["casa"]
+
+
 def test_missing_model_returns_503(client_without_models):
     response = post_text(client_without_models, "Etxean dago. Bai.")
 
