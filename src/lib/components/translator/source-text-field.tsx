@@ -15,7 +15,7 @@ import type { TranslatorLanguage } from '@/src/lib/lookup/translation-definition
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
 
-const MIN_INPUT_HEIGHT = 76;
+const MIN_INPUT_HEIGHT = 68;
 // A longer text scrolls inside the input, so that Translate fits above the keyboard.
 const MAX_WINDOW_HEIGHT_FRACTION = 0.18;
 const BORDER_WIDTH = 2;
@@ -98,11 +98,11 @@ export function SourceTextField({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 0, padding: 0, borderWidth: BORDER_WIDTH },
+  field: { gap: 0, padding: 0, paddingTop: SPACING.sm, borderWidth: BORDER_WIDTH },
   input: {
     minHeight: MIN_INPUT_HEIGHT,
     paddingHorizontal: PADDING,
-    paddingTop: PADDING,
+    paddingTop: SPACING.xs,
     paddingBottom: 0,
   },
   error: { paddingHorizontal: PADDING, paddingTop: SPACING.sm },

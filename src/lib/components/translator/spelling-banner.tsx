@@ -19,32 +19,40 @@ interface Actions {
   onIgnore: (word: string) => void;
 }
 
-function MisspellingChips({
-  misspelling,
-  onReplace,
-  onIgnore,
-}: Actions & { misspelling: Misspelling }): ReactNode {
+interface RowProps extends Actions {
+  misspelling: Misspelling;
+  showsWord: boolean;
+}
+
+function MisspellingRow({ misspelling, showsWord, onReplace, onIgnore }: RowProps): ReactNode {
   const { t } = useTranslation();
   const { word, replacements } = misspelling;
   return (
-    <View style={styles.chips}>
-      {replacements.map((replacement) => (
+    <View style={styles.row}>
+      {showsWord && (
+        <AppText color="warning" numberOfLines={2} style={styles.word}>
+          {word}
+        </AppText>
+      )}
+      <View style={styles.chips}>
+        {replacements.map((replacement) => (
+          <Chip
+            key={replacement}
+            text={replacement}
+            label={t('translator.replaceWord', { word, replacement })}
+            color="warning"
+            backgroundColor="surface"
+            onPress={() => onReplace(misspelling, replacement)}
+          />
+        ))}
         <Chip
-          key={replacement}
-          text={replacement}
-          label={t('translator.replaceWord', { word, replacement })}
-          color="warning"
+          text={t('translator.ignore')}
+          label={t('translator.ignoreWord', { word })}
+          color="textMuted"
           backgroundColor="surface"
-          onPress={() => onReplace(misspelling, replacement)}
+          onPress={() => onIgnore(word)}
         />
-      ))}
-      <Chip
-        text={t('translator.ignore')}
-        label={t('translator.ignoreWord', { word })}
-        color="textMuted"
-        backgroundColor="surface"
-        onPress={() => onIgnore(word)}
-      />
+      </View>
     </View>
   );
 }
@@ -62,11 +70,6 @@ export function SpellingBanner({
   const visibleMisspellings = misspellings.slice(0, isExpanded ? count : COLLAPSED_ROW_COUNT);
   useAnnouncement(count > 0 ? summary : null);
 
-  const summaryText = (
-    <AppText variant="captionLabel" color="warning">
-      {summary}{' '}
-    </AppText>
-  );
   return (
     <Card style={[styles.banner, { backgroundColor: colors.warningContainer }]}>
       <Icon name="spellcheck" color="warning" size={20} />
@@ -74,15 +77,21 @@ export function SpellingBanner({
         <AppText variant="caption" color="warning">
           {t('translator.spellingHint')}
         </AppText>
-        {count > 1 && summaryText}
-        {visibleMisspellings.map((misspelling) => (
-          <View key={misspelling.startOffset}>
-            <AppText variant="caption" color="warning" numberOfLines={3}>
-              {count === 1 && summaryText}
-              {misspelling.word}
+        {count > 0 && (
+          <AppText variant="caption" color="warning" numberOfLines={3}>
+            <AppText variant="captionLabel" color="warning">
+              {summary}
             </AppText>
-            <MisspellingChips misspelling={misspelling} {...actions} />
-          </View>
+            {count === 1 && ` ${misspellings[0]?.word}`}
+          </AppText>
+        )}
+        {visibleMisspellings.map((misspelling) => (
+          <MisspellingRow
+            key={misspelling.startOffset}
+            misspelling={misspelling}
+            showsWord={count > 1}
+            {...actions}
+          />
         ))}
         {count > COLLAPSED_ROW_COUNT && (
           <Button
@@ -101,7 +110,15 @@ export function SpellingBanner({
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'flex-start', padding: 12 },
   content: { flex: 1, gap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  word: { minWidth: 80 },
   // The padding contains the chips' hitSlop, which does not extend past a parent's bounds.
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   toggle: { alignSelf: 'flex-start', marginBottom: -SPACING.sm, marginLeft: -SPACING.sm },
 });
