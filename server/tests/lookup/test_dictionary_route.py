@@ -76,6 +76,13 @@ def test_a_lexicalized_stem_precedes_its_more_frequent_base(client, engine):
     assert look_up_term(client, "gizonezkoak").json["headword"] == "gizonezko"
 
 
+def test_a_declined_comparative_resolves_to_its_adjective(client, engine):
+    insert_entry(engine, "handi", pos="adj.", frequency=1500)
+    insert_entry(engine, "handiago", pos="adj.", frequency=100)
+
+    assert look_up_term(client, "handiagoa").json["headword"] == "handi"
+
+
 def test_an_improbable_lemma_is_not_offered(client, engine):
     insert_entry(engine, "aita", frequency=2000)
     insert_entry(engine, "aitatu", pos="ad.")

@@ -17,7 +17,7 @@ LEMMAS_BY_POSSESSIVE = {
     "heure": ("heu", "hi"),
     "geure": ("geu", "gu"),
     "zeure": ("zeu", "zu"),
-    "bere": ("bera", "hura"),
+    "bere": ("bera",),
 }
 LEMMAS_BY_SINGULAR_STEM = {"hon": ("hau",), "horr": ("hori",)}
 # These stems take no linking e: hark, zertan.
@@ -36,7 +36,9 @@ LEMMAS_BY_PLURAL_STEM = {
     "zeintzu": ("zeintzuk", "zein"),
 }
 # The suffix table does not apply to these: zuen is not zu with the plural -en.
-IRREGULAR_PRONOUNS = frozenset({"ni", "hi", "gu", "zu", "hau", "hori", "hura", "nor", "zer"})
+IRREGULAR_PRONOUNS = frozenset(
+    {"ni", "hi", "gu", "zu", "neu", "heu", "geu", "zeu", "hau", "hori", "hura", "nor", "zer"}
+)
 
 
 def decline_personal_pronoun(lemma: str, possessive: str, case: Case) -> list[str]:

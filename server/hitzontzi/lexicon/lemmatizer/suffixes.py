@@ -55,9 +55,9 @@ NOMINAL_SUFFIXES = (
     Suffix("etarik", Feature.ABLATIVE, NOMINALS | DETERMINERS, number=Number.PLURAL),
     Suffix("(e)rat", Feature.ALLATIVE, NOMINALS, number=Number.SINGULAR),
     Suffix("ko", Feature.RELATIONAL, ADVERBIAL_CASES, DECLINABLE),
-    Suffix("ago", Feature.COMPARATIVE, GRADABLES, DECLINABLE),
+    Suffix("ago", Feature.COMPARATIVE, GRADABLES, DECLINABLE, stacking_cost=0),
     Suffix("en", Feature.SUPERLATIVE, GRADABLES, DECLINABLE),
-    Suffix("egi", Feature.EXCESSIVE, GRADABLES, DECLINABLE),
+    Suffix("egi", Feature.EXCESSIVE, GRADABLES, DECLINABLE, stacking_cost=0),
     Suffix("txo", Feature.DIMINUTIVE, NOMINALS, DECLINABLE, cost=UNCOMMON_COST),
 )
 # Place names and adverbs take local cases without the article: Bilbon, Irungo, hemendik.
