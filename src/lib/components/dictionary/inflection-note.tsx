@@ -15,6 +15,7 @@ import { useTheme } from '@/src/lib/theme/theme';
 type Morpheme = Schemas['DictionaryEntry.Morpheme'];
 
 const AGREEMENT_ROLES = ['subject', 'directObject', 'indirectObject'] as const;
+const AUXILIARY_VERBS = ['izan', 'ukan'];
 
 interface Props {
   headword: string;
@@ -42,7 +43,7 @@ function explainMorpheme(t: TFunction, { feature, number, agreement }: Morpheme)
       ? [t(`grammar.roles.${role}.label`, { person: t(`grammar.roles.${role}.${person}`) })]
       : [];
   });
-  return [`${meaning}${numberLabel} · ${name}`, ...personLines].join('\n');
+  return [`${meaning}${numberLabel}\u00A0· ${name}`, ...personLines].join('\n');
 }
 
 /** Merges the analyses that split the form at the same positions. */
@@ -91,21 +92,11 @@ function Segmentation(props: SegmentationProps): ReactNode {
   return (
     <View style={styles.segmentation}>
       <FormEquation {...props} />
-      {segments.map(({ spelling, explanations }, segmentIndex) => (
-        <View key={segmentIndex} style={styles.segment}>
-          {segments.length > 1 && (
-            <AppText variant="captionLabel" style={styles.spelling}>
-              {spelling}
-            </AppText>
-          )}
-          <View style={styles.explanations}>
-            {explanations.map((explanation, index) => (
-              <AppText key={explanation} variant="caption" color="textMuted">
-                {index === 0 ? explanation : t('grammar.alternative', { explanation })}
-              </AppText>
-            ))}
-          </View>
-        </View>
+      {segments.map(({ spelling, explanations }, index) => (
+        <AppText key={index} variant="caption" color="textMuted">
+          {segments.length > 1 && <AppText variant="captionLabel">{`${spelling}  `}</AppText>}
+          {explanations.join(`\n${t('grammar.or')} `)}
+        </AppText>
       ))}
     </View>
   );
@@ -121,12 +112,18 @@ export function InflectionNote({ headword, inflection }: Props): ReactNode {
       morphemes.every(({ feature }) => i18n.exists(`grammar.features.${feature}.name`)),
     );
   const segmentations = analyses.length > 0 ? createSegmentations(t, analyses) : [[]];
+  const isFiniteVerb = analyses.some(([morpheme]) => morpheme?.agreement);
 
   return (
     <View accessible style={[styles.note, { backgroundColor: colors.surfaceMuted }]}>
       {segmentations.map((segments, index) => (
         <Segmentation key={index} form={inflection.form} headword={headword} segments={segments} />
       ))}
+      {isFiniteVerb && AUXILIARY_VERBS.includes(headword) && (
+        <AppText variant="caption" color="textMuted">
+          {t('grammar.auxiliaryNote')}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -139,7 +136,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   segmentation: { gap: SPACING.xs },
-  segment: { flexDirection: 'row', gap: SPACING.sm },
-  spelling: { minWidth: '15%', maxWidth: '40%', flexShrink: 0 },
-  explanations: { flex: 1 },
 });
