@@ -36,18 +36,13 @@ def create_dictionary_rows(lexicon: MergedLexicon, examples: ExampleIndex) -> It
 
 
 def create_synonym_rows(lexicon: MergedLexicon) -> Iterator[Row]:
-    lexemes = dict.fromkeys(
-        lexicon.graph.get_headwords("eu", "es") + lexicon.graph.get_headwords("eu", "en")
-    )
-    for headwords in group_by_key(lexemes):
-        synonyms = [
-            synonym for headword in headwords for synonym in find_synonyms(headword, lexicon)
-        ]
-        if synonyms:
-            content = create_synonym_content(synonyms, lexicon)
-            yield create_row(
-                SYNONYM_DIRECTION, [item.headword for item in synonyms], content, lexicon
-            )
+    synonyms_by_headword = find_synonyms(lexicon)
+    for headwords in group_by_key(synonyms_by_headword):
+        synonyms = [synonym for headword in headwords for synonym in synonyms_by_headword[headword]]
+        headwords.sort(key=lexicon.lemmas.get_frequency, reverse=True)
+        yield create_row(
+            SYNONYM_DIRECTION, headwords, create_synonym_content(synonyms, lexicon), lexicon
+        )
 
 
 def group_by_key(lexemes: Iterable[Lexeme]) -> list[list[Lexeme]]:

@@ -36,6 +36,7 @@ class ExampleIndex:
         indexes = {
             index
             for translation in group.translations
+            if headword_indexes
             for index in headword_indexes & self._get_indexes(translation)
         }
         sentences = [self._sentences[index] for index in sorted(indexes)]

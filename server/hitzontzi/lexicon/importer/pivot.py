@@ -1,67 +1,94 @@
 """Infers translations of Basque lexemes through a third language: etxe, casa, maison."""
 
-from collections import defaultdict
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from hitzontzi.lexicon.content import Source
+from hitzontzi.lexicon.importer.concept_index import ConceptIndex
+from hitzontzi.lexicon.importer.offensive_terms import is_offensive
 from hitzontzi.lexicon.importer.records import Lexeme
 from hitzontzi.lexicon.importer.translation_graph import TranslationGraph
 from hitzontzi.lexicon.languages import Language
 
-PIVOT_LANGUAGES: dict[Language, tuple[Language, ...]] = {
-    "es": ("en",),
-    "en": ("es",),
-    "fr": ("es", "en"),
-}
+# The languages of a path's headword, pivot and translation.
+ROUTES: tuple[tuple[Language, Language, Language], ...] = (
+    ("eu", "en", "es"),
+    ("eu", "es", "en"),
+    ("eu", "es", "fr"),
+    ("eu", "en", "fr"),
+    ("es", "en", "eu"),
+    ("en", "es", "eu"),
+    ("fr", "es", "eu"),
+    ("fr", "en", "eu"),
+)
+PATH_WEIGHT = 0.6
 MIN_STEP_STRENGTH = 0.4
-# A weaker path only confirms a pair for which other evidence exists.
-MIN_NEW_PAIR_WEIGHT = 0.5
+MIN_NEW_EDGE_WEIGHT = 0.5
 
 
-class PivotPair(NamedTuple):
+class PivotPath(NamedTuple):
+    """Two consecutive edges. Like each edge, a path keeps the part of speech."""
+
     headword: Lexeme
+    pivot: Lexeme
     translation: Lexeme
     weight: float
-    sources: tuple[Source, ...]
 
 
-def add_pivot_evidence(graph: TranslationGraph) -> None:
+def add_pivot_evidence(graph: TranslationGraph, concepts: ConceptIndex) -> None:
+    """Strengthen each edge that a path confirms, and create an edge for each reliable path."""
     # All paths are collected first, so that none contains an inferred edge.
-    pairs = [pair for language in PIVOT_LANGUAGES for pair in infer_pairs(graph, language)]
-    for pair in pairs:
-        evidence = graph.connect_lexemes(pair.headword, pair.translation)
-        evidence.weight += pair.weight
+    paths = [
+        path
+        for source_language, pivot_language, language in ROUTES
+        for headword in graph.get_headwords(source_language, pivot_language)
+        for path in find_best_paths(graph, headword, pivot_language, language)
+        if path.translation in graph.get_translations(headword, language)
+        or is_reliable(path, graph, concepts)
+    ]
+    for headword, pivot, translation, weight in paths:
+        evidence = graph.connect_lexemes(headword, translation)
+        evidence.weight += PATH_WEIGHT * weight
         if not evidence.sources:
-            evidence.sources, evidence.is_inferred = pair.sources, True
+            evidence.is_inferred = True
+            evidence.sources = (
+                graph.get_evidence(headword, pivot).sources
+                + graph.get_evidence(pivot, translation).sources
+            )
 
 
-def infer_pairs(graph: TranslationGraph, language: Language) -> Iterator[PivotPair]:
-    """Yield the strongest path per pair and pivot language. A path keeps the part of speech."""
-    for pivot_language in PIVOT_LANGUAGES[language]:
-        for headword in graph.get_headwords("eu", pivot_language):
-            paths: dict[Lexeme, list[tuple[float, Lexeme]]] = defaultdict(list)
-            for pivot, first_strength in get_strengths(graph, headword, pivot_language).items():
-                for translation, second_strength in get_strengths(graph, pivot, language).items():
-                    paths[translation].append((first_strength * second_strength, pivot))
-            known_translations = graph.get_translations(headword, language)
-            for translation, weighted_pivots in paths.items():
-                weight, pivot = max(weighted_pivots)
-                if weight >= MIN_NEW_PAIR_WEIGHT or translation in known_translations:
-                    first_step = graph.get_translations(headword, pivot_language)[pivot]
-                    second_step = graph.get_translations(pivot, language)[translation]
-                    sources = first_step.sources + second_step.sources
-                    yield PivotPair(headword, translation, weight, sources)
+def find_best_paths(
+    graph: TranslationGraph, headword: Lexeme, pivot_language: Language, language: Language
+) -> list[PivotPath]:
+    """Return the strongest path to each translation."""
+    paths: dict[Lexeme, PivotPath] = {}
+    for pivot, first_strength in get_strengths(graph, headword, pivot_language):
+        for translation, second_strength in get_strengths(graph, pivot, language):
+            weight = first_strength * second_strength
+            if translation not in paths or weight > paths[translation].weight:
+                paths[translation] = PivotPath(headword, pivot, translation, weight)
+    return list(paths.values())
 
 
 def get_strengths(
     graph: TranslationGraph, headword: Lexeme, language: Language
-) -> dict[Lexeme, float]:
-    """Return the main translations of `headword`, with their weights scaled to at most 1."""
-    translations = graph.get_translations(headword, language)
-    scale = max([1.0, *(evidence.weight for evidence in translations.values())])
-    return {
-        translation: strength
-        for translation, evidence in translations.items()
-        if (strength := evidence.weight / scale) >= MIN_STEP_STRENGTH
-    }
+) -> Iterator[tuple[Lexeme, float]]:
+    """Yield the main translations of `headword`, with their weights scaled to at most 1."""
+    scale = max(1.0, graph.get_best_weight(headword, language))
+    for translation, evidence in graph.get_translations(headword, language).items():
+        if evidence.weight / scale >= MIN_STEP_STRENGTH:
+            yield translation, evidence.weight / scale
+
+
+def is_reliable(path: PivotPath, graph: TranslationGraph, concepts: ConceptIndex) -> bool:
+    headword, pivot, translation, weight = path
+    if weight < MIN_NEW_EDGE_WEIGHT or (
+        (is_offensive(translation) or is_offensive(headword)) and not is_offensive(pivot)
+    ):
+        return False
+    # The Spanish sources are the most complete, so a path only fills their gaps.
+    if "es" in (headword.language, translation.language) and graph.get_translations(
+        headword, translation.language
+    ):
+        return False
+    # A synset can link the headword to a rare meaning of the pivot. A dictionary seldom does.
+    return graph.get_evidence(headword, pivot).is_in_dictionary or not concepts.is_ambiguous(pivot)

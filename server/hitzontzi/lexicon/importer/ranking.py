@@ -3,15 +3,28 @@
 import math
 from typing import NamedTuple
 
+from rapidfuzz import fuzz
+
 from hitzontzi.lexicon.importer.merged_lexicon import MergedLexicon
 from hitzontzi.lexicon.importer.records import Lexeme
 from hitzontzi.lexicon.importer.translation_graph import Evidence
+from hitzontzi.lexicon.importer.variants import are_variants
 from hitzontzi.lexicon.languages import Language
 
 FREQUENCY_EXPONENT = 0.15
-# A translation is displayed if it has this weight, or this share of the best weight.
-SUFFICIENT_WEIGHT = 1.2
-MIN_WEIGHT_SHARE = 0.4
+# Per million words. Without a limit, `egin` and `izan` would come first wherever they occur.
+MAX_FREQUENCY = 100
+SPECIALIST_FACTOR = 0.7
+# Terminology sources favour loanwords, and the headword already suggests them: `cola`, `kola`.
+LOANWORD_FACTOR = 0.7
+MIN_LOANWORD_SIMILARITY = 70
+
+MAIN_TRANSLATION_COUNT = 3
+# The share of the best weight that a main translation needs, and that a further one needs.
+MIN_MAIN_WEIGHT_SHARE = 0.2
+MIN_FURTHER_WEIGHT_SHARE = 0.5
+# Two full pieces of evidence suffice, however high the best weight is.
+SUFFICIENT_WEIGHT = 1.8
 
 
 class RankedTranslation(NamedTuple):
@@ -29,16 +42,43 @@ def rank_translations(
         for headword in headwords
         for translation, evidence in lexicon.graph.get_translations(headword, language).items()
     ]
-    best_weight = max((candidate.evidence.weight for candidate in candidates), default=0.0)
-    min_weight = min(SUFFICIENT_WEIGHT, best_weight * MIN_WEIGHT_SHARE)
-    supported = [candidate for candidate in candidates if candidate.evidence.weight >= min_weight]
-    return sorted(supported, key=lambda candidate: -calculate_score(candidate, lexicon))
+    best_weight = max(candidate.evidence.weight for candidate in candidates)
+    selected: list[RankedTranslation] = []
+    for candidate in sorted(candidates, key=lambda item: -calculate_score(item, lexicon)):
+        if is_supported(candidate, len(selected), best_weight, lexicon) and not any(
+            are_variants(candidate.translation, item.translation) for item in selected
+        ):
+            selected.append(candidate)
+    return selected
+
+
+def is_supported(
+    candidate: RankedTranslation, rank: int, best_weight: float, lexicon: MergedLexicon
+) -> bool:
+    """Apply a lenient threshold to the main translations, and a strict one to further ones."""
+    _, translation, evidence = candidate
+    is_main = rank < MAIN_TRANSLATION_COUNT
+    if not (is_main or evidence.is_in_dictionary or lexicon.lemmas.get_frequency(translation)):
+        return False
+    min_share = MIN_MAIN_WEIGHT_SHARE if is_main else MIN_FURTHER_WEIGHT_SHARE
+    return evidence.weight >= min(SUFFICIENT_WEIGHT, best_weight * min_share)
 
 
 def calculate_score(candidate: RankedTranslation, lexicon: MergedLexicon) -> float:
-    """Prefer a translation that is well supported and frequent."""
-    return candidate.evidence.weight * get_frequency_factor(candidate.translation, lexicon)
+    """Prefer strong evidence, a frequent translation and the headword's usual part of speech."""
+    headword, translation, evidence = candidate
+    score = evidence.weight * get_frequency_factor(headword, translation, lexicon)
+    if evidence.domain:
+        score *= SPECIALIST_FACTOR
+    if (
+        translation.language == "eu"
+        and fuzz.ratio(headword.term, translation.term) > MIN_LOANWORD_SIMILARITY
+    ):
+        score *= LOANWORD_FACTOR
+    return score
 
 
-def get_frequency_factor(lexeme: Lexeme, lexicon: MergedLexicon) -> float:
-    return math.pow(1 + lexicon.lemmas.get_frequency(lexeme), FREQUENCY_EXPONENT)
+def get_frequency_factor(first: Lexeme, second: Lexeme, lexicon: MergedLexicon) -> float:
+    first_frequency = min(lexicon.lemmas.get_frequency(first), MAX_FREQUENCY)
+    second_frequency = min(lexicon.lemmas.get_frequency(second), MAX_FREQUENCY)
+    return math.pow((1 + first_frequency) * (1 + second_frequency), FREQUENCY_EXPONENT)

@@ -24,6 +24,8 @@ class TermPair(NamedTuple):
     # False for a later sense, and for a sense that is marked as regional, dated or informal.
     is_primary: bool = True
     domain: Domain | None = None
+    # Apertium writes `hija` as `hijo` with this tag, and also puts it on nouns such as `mano`.
+    has_feminine_tag: bool = False
 
 
 class ParallelSentence(NamedTuple):
@@ -45,6 +47,9 @@ class Concept:
 
     def get_members(self, language: Language) -> list[Lexeme]:
         return self.members.get(language, [])
+
+    def get_all_members(self) -> list[Lexeme]:
+        return [member for members in self.members.values() for member in members]
 
 
 @dataclass

@@ -4,11 +4,11 @@ from dataclasses import dataclass
 
 from hitzontzi.lexicon.content import Domain
 from hitzontzi.lexicon.importer.merged_lexicon import MergedLexicon
-from hitzontzi.lexicon.importer.ranking import RankedTranslation
+from hitzontzi.lexicon.importer.ranking import MAIN_TRANSLATION_COUNT, RankedTranslation
 from hitzontzi.lexicon.importer.records import Concept, Lexeme
 from hitzontzi.lexicon.importer.translation_graph import TranslationGraph
+from hitzontzi.lexicon.importer.variants import are_variants
 from hitzontzi.lexicon.languages import Language
-from hitzontzi.lexicon.normalization import create_key
 
 MAX_SENSE_COUNT = 6
 MAX_TRANSLATIONS_PER_SENSE = 4
@@ -31,19 +31,30 @@ def group_translations(
 ) -> list[TranslationGroup]:
     """Start with the core vocabulary's senses, then assign each other translation to a sense."""
     groups = create_core_groups(ranked, lexicon)
-    listed_keys = {create_key(lexeme.term) for group in groups for lexeme in group.translations}
     for headword, translation, evidence in ranked:
-        if create_key(translation.term) in listed_keys:
+        listed = (lexeme for group in groups for lexeme in group.translations)
+        if any(are_variants(translation, lexeme) for lexeme in listed):
             continue
-        listed_keys.add(create_key(translation.term))
         meanings = find_meanings(headword, translation, lexicon.graph)
         new_group = TranslationGroup(headword, [translation], meanings, evidence.domain)
         match = next((group for group in groups if is_same_sense(group, new_group, lexicon)), None)
         if match is None:
             groups.append(new_group)
-        elif len(match.translations) < MAX_TRANSLATIONS_PER_SENSE:
+        elif can_extend_group(match, groups):
             match.translations.append(translation)
-    return groups[:MAX_SENSE_COUNT]
+    parts_of_speech = [group.headword.pos for group in groups]
+    return sorted(
+        groups[:MAX_SENSE_COUNT], key=lambda group: parts_of_speech.index(group.headword.pos)
+    )
+
+
+def can_extend_group(group: TranslationGroup, groups: list[TranslationGroup]) -> bool:
+    """Refuse a synonym that would move a better translation out of the main translations."""
+    if len(group.translations) >= MAX_TRANSLATIONS_PER_SENSE:
+        return False
+    counts = [len(item.translations) for item in groups]
+    insertion_index = sum(counts[: groups.index(group) + 1])
+    return not insertion_index < MAIN_TRANSLATION_COUNT <= sum(counts)
 
 
 def create_core_groups(
@@ -69,24 +80,22 @@ def get_third_language(*languages: Language) -> Language:
 
 
 def find_meanings(headword: Lexeme, translation: Lexeme, graph: TranslationGraph) -> list[Lexeme]:
-    """Return the best translation that both lexemes have in a third language, if there is one."""
     language = get_third_language(headword.language, translation.language)
-    headword_edges = graph.get_translations(headword, language)
-    weights = {
-        meaning: evidence.weight * headword_edges[meaning].weight
-        for meaning, evidence in graph.get_translations(translation, language).items()
-        if meaning in headword_edges
-    }
-    return sorted(weights, key=lambda meaning: -weights[meaning])[:1]
+    return graph.find_shared_translations(headword, translation, language)
 
 
 def is_same_sense(
-    first: TranslationGroup, second: TranslationGroup, lexicon: MergedLexicon
+    group: TranslationGroup, new_group: TranslationGroup, lexicon: MergedLexicon
 ) -> bool:
-    if first.headword != second.headword:
+    if group.headword != new_group.headword or group.domain != new_group.domain:
         return False
-    if first.meanings and second.meanings:
-        return second.meanings[0] in first.meanings
-    if lexicon.concepts.get_shared_concepts(first.translations[0], second.translations[0]):
+    new_translation = new_group.translations[0]
+    if all(
+        lexicon.concepts.are_distinguished(new_translation, item) for item in group.translations
+    ):
+        return False
+    if group.meanings and new_group.meanings:
+        return group.meanings[0] in new_group.meanings or new_group.meanings[0] in group.meanings
+    if not group.meanings and not new_group.meanings:
         return True
-    return not first.meanings and not second.meanings and first.domain == second.domain
+    return bool(lexicon.concepts.get_shared_concepts(group.translations[0], new_translation))

@@ -3,18 +3,19 @@
 from hitzontzi.lexicon.content import Glosses, Source, SynonymContent, SynonymGroup, sort_sources
 from hitzontzi.lexicon.importer.merged_lexicon import MergedLexicon
 from hitzontzi.lexicon.importer.ranking import get_frequency_factor
-from hitzontzi.lexicon.importer.synonyms import Synonym
+from hitzontzi.lexicon.importer.synonyms import CORE_CONCEPT, Synonym, get_sources
 from hitzontzi.lexicon.languages import Language
 
 MAX_GROUP_COUNT = 5
 MAX_SYNONYMS_PER_GROUP = 6
+MIN_SCORE_SHARE = 0.35
 
 
 def create_synonym_content(synonyms: list[Synonym], lexicon: MergedLexicon) -> SynonymContent:
     """Put synonyms with the same Spanish gloss in one group. The best synonym labels it."""
     groups: list[SynonymGroup] = []
     sources: set[Source] = set()
-    for synonym in sorted(synonyms, key=lambda item: get_sort_key(item, lexicon)):
+    for synonym in rank_synonyms(synonyms, lexicon):
         if any(synonym.lexeme.term in group.synonyms for group in groups):
             continue
         new_group = create_group(synonym, lexicon)
@@ -25,16 +26,23 @@ def create_synonym_content(synonyms: list[Synonym], lexicon: MergedLexicon) -> S
             group.synonyms.append(synonym.lexeme.term)
         else:
             continue
-        sources.update(synonym.sources)
+        sources.update(get_sources(synonym, lexicon.graph))
     return SynonymContent(groups=groups, sources=sort_sources(sources))
 
 
-def get_sort_key(synonym: Synonym, lexicon: MergedLexicon) -> tuple[bool, float]:
-    """Order the core vocabulary's synonyms first, then close and frequent ones."""
-    frequency_factor = get_frequency_factor(synonym.headword, lexicon) * get_frequency_factor(
-        synonym.lexeme, lexicon
-    )
-    return Source.CORE_VOCABULARY not in synonym.sources, -synonym.similarity * frequency_factor
+def rank_synonyms(synonyms: list[Synonym], lexicon: MergedLexicon) -> list[Synonym]:
+    """Return the core vocabulary's synonyms, then the best of the others."""
+    scores = {
+        synonym: synonym.similarity
+        * synonym.basis.reliability
+        * get_frequency_factor(synonym.headword, synonym.lexeme, lexicon)
+        for synonym in synonyms
+    }
+    ranked = sorted(scores, key=lambda synonym: -scores[synonym])
+    min_score = scores[ranked[0]] * MIN_SCORE_SHARE
+    return [item for item in ranked if item.basis is CORE_CONCEPT] + [
+        item for item in ranked if item.basis is not CORE_CONCEPT and scores[item] >= min_score
+    ]
 
 
 def create_group(synonym: Synonym, lexicon: MergedLexicon) -> SynonymGroup:
@@ -49,8 +57,8 @@ def create_group(synonym: Synonym, lexicon: MergedLexicon) -> SynonymGroup:
 
 
 def find_gloss(synonym: Synonym, language: Language, lexicon: MergedLexicon) -> str | None:
-    gloss = lexicon.graph.find_shared_translation(synonym.headword, synonym.lexeme, language)
-    return gloss.term if gloss else None
+    glosses = lexicon.graph.find_shared_translations(synonym.headword, synonym.lexeme, language)
+    return glosses[0].term if glosses else None
 
 
 def is_same_sense(first: SynonymGroup, second: SynonymGroup) -> bool:

@@ -4,105 +4,142 @@ Each rule is symmetric, so every synonym has a synonym entry of its own.
 """
 
 import math
-import re
+from collections import defaultdict
+from collections.abc import Iterator
+from itertools import product
 from typing import NamedTuple
 
 from hitzontzi.lexicon.content import Source
+from hitzontzi.lexicon.importer.contrasts import have_contrasting_forms
+from hitzontzi.lexicon.importer.gender import is_feminine_counterpart
 from hitzontzi.lexicon.importer.merged_lexicon import MergedLexicon
+from hitzontzi.lexicon.importer.offensive_terms import is_offensive
 from hitzontzi.lexicon.importer.records import Lexeme
-from hitzontzi.lexicon.importer.translation_graph import TranslationGraph
+from hitzontzi.lexicon.importer.translation_graph import Evidence, TranslationGraph
+from hitzontzi.lexicon.importer.variants import are_variants
+from hitzontzi.lexicon.languages import Language
 
-MIN_WORDNET_SIMILARITY = 0.3
-MIN_DERIVED_SIMILARITY = 0.5
-MIN_SHARED_TRANSLATION_WEIGHT = 1.0
-MAX_UNAMBIGUOUS_CONCEPT_COUNT = 2
+# French is absent, because many of its translations are inferred from these two.
+EVIDENCE_LANGUAGES: tuple[Language, ...] = ("es", "en")
+
+
+class Basis(NamedTuple):
+    """What two lexemes share. The weaker the basis, the more similar they must be."""
+
+    min_similarity: float
+    reliability: float
+    # None for a synonym that is derived from shared translations.
+    source: Source | None
+
+
+CORE_CONCEPT = Basis(0.0, 1.0, Source.CORE_VOCABULARY)
+SYNSET_AND_TRANSLATION = Basis(0.15, 1.0, Source.BASQUE_WORDNET)
+SYNSET_ONLY = Basis(0.45, 0.7, Source.BASQUE_WORDNET)
+# Several dictionary translations, or one that has a single meaning.
+TRANSLATIONS_ONLY = Basis(0.45, 0.8, None)
+# One dictionary translation that also has minor meanings.
+AMBIGUOUS_TRANSLATION = Basis(0.75, 0.4, None)
 
 
 class Synonym(NamedTuple):
     headword: Lexeme
     lexeme: Lexeme
     similarity: float
-    sources: tuple[Source, ...]
+    basis: Basis
 
 
-def find_synonyms(headword: Lexeme, lexicon: MergedLexicon) -> list[Synonym]:
-    """Test each lexeme that shares a Spanish or English translation with `headword`."""
-    graph = lexicon.graph
-    candidates = dict.fromkeys(
-        candidate
-        for translation in get_translation_weights(headword, graph)
-        for candidate in graph.get_translations(translation, "eu")
-        if candidate != headword
-    )
-    synonyms = []
-    for candidate in candidates:
-        similarity = calculate_similarity(headword, candidate, graph)
-        sources = find_supporting_sources(headword, candidate, similarity, lexicon)
-        if sources and not are_variants(headword, candidate, lexicon):
-            synonyms.append(Synonym(headword, candidate, similarity, sources))
+def find_synonyms(lexicon: MergedLexicon) -> dict[Lexeme, list[Synonym]]:
+    synonyms: dict[Lexeme, list[Synonym]] = defaultdict(list)
+    for first, second, similarity in calculate_similarities(lexicon.graph):
+        # This test rejects most pairs, and is faster than finding their basis.
+        if (
+            similarity < SYNSET_AND_TRANSLATION.min_similarity
+            and not lexicon.concepts.is_core_lexeme(first)
+        ):
+            continue
+        basis = find_basis(first, second, lexicon)
+        if (
+            basis
+            and similarity >= basis.min_similarity
+            and not is_excluded_pair(first, second, lexicon.graph)
+        ):
+            synonyms[first].append(Synonym(first, second, similarity, basis))
+            synonyms[second].append(Synonym(second, first, similarity, basis))
     return synonyms
 
 
-def get_translation_weights(lexeme: Lexeme, graph: TranslationGraph) -> dict[Lexeme, float]:
-    """French is left out, because most of its translations are inferred from the other two."""
-    edges = graph.get_translations(lexeme, "es") | graph.get_translations(lexeme, "en")
-    return {translation: evidence.weight for translation, evidence in edges.items()}
+def calculate_similarities(graph: TranslationGraph) -> Iterator[tuple[Lexeme, Lexeme, float]]:
+    """Yield each two lexemes that share a translation, with the cosine of their weight vectors.
 
-
-def calculate_similarity(first: Lexeme, second: Lexeme, graph: TranslationGraph) -> float:
-    """Return the cosine similarity of the translation weights: 1 if all meanings are shared."""
-    first_weights = get_translation_weights(first, graph)
-    second_weights = get_translation_weights(second, graph)
-    dot_product = math.fsum(
-        weight * second_weights.get(translation, 0.0)
-        for translation, weight in first_weights.items()
-    )
-    return dot_product / (
-        math.hypot(*first_weights.values()) * math.hypot(*second_weights.values())
-    )
-
-
-def find_supporting_sources(
-    first: Lexeme, second: Lexeme, similarity: float, lexicon: MergedLexicon
-) -> tuple[Source, ...]:
-    """Return the sources that establish the synonymy, or none if the evidence is too weak."""
-    shared_sources = {
-        concept.source for concept in lexicon.concepts.get_shared_concepts(first, second)
+    The cosine is 1 if all meanings are shared, and near 0 if only a rare meaning is.
+    """
+    vectors: dict[Lexeme, dict[Lexeme, Evidence]] = defaultdict(dict)
+    for language in EVIDENCE_LANGUAGES:
+        for lexeme in graph.get_headwords("eu", language):
+            vectors[lexeme] |= graph.get_translations(lexeme, language)
+    norms = {
+        lexeme: math.hypot(*(evidence.weight for evidence in vector.values()))
+        for lexeme, vector in vectors.items()
     }
-    if Source.CORE_VOCABULARY in shared_sources:
-        return (Source.CORE_VOCABULARY,)
-    if similarity < MIN_WORDNET_SIMILARITY:
-        return ()
-    # A source that lists both lexemes, but in no common concept, distinguishes them.
-    distinguishing_sources = (
-        (lexicon.concepts.get_sources(first) & lexicon.concepts.get_sources(second))
-        - shared_sources
-        - {Source.WIKTIONARY}
+    for first, vector in vectors.items():
+        dot_products: dict[Lexeme, float] = defaultdict(float)
+        for translation, first_evidence in vector.items():
+            for second, second_evidence in graph.get_translations(translation, "eu").items():
+                if first.term < second.term:
+                    dot_products[second] += first_evidence.weight * second_evidence.weight
+        for second, dot_product in dot_products.items():
+            yield first, second, dot_product / (norms[first] * norms[second])
+
+
+def find_basis(first: Lexeme, second: Lexeme, lexicon: MergedLexicon) -> Basis | None:
+    concepts = lexicon.concepts
+    shared_sources = {concept.source for concept in concepts.get_shared_concepts(first, second)}
+    if concepts.is_core_lexeme(first) and concepts.is_core_lexeme(second):
+        return CORE_CONCEPT if Source.CORE_VOCABULARY in shared_sources else None
+    translations = find_shared_dictionary_translations(first, second, lexicon.graph)
+    if shared_sources:
+        return SYNSET_AND_TRANSLATION if translations else SYNSET_ONLY
+    if len(translations) > 1:
+        return TRANSLATIONS_ONLY
+    if not translations or concepts.are_distinguished(first, second):
+        return None
+    if not concepts.is_ambiguous(translations[0]):
+        return TRANSLATIONS_ONLY
+    # A translation with several main meanings proves nothing: `tiempo` is time and weather.
+    return AMBIGUOUS_TRANSLATION if concepts.has_one_main_meaning(translations[0]) else None
+
+
+def get_sources(synonym: Synonym, graph: TranslationGraph) -> set[Source]:
+    if synonym.basis.source:
+        return {synonym.basis.source}
+    lexemes = synonym.headword, synonym.lexeme
+    return {
+        source
+        for lexeme, translation in product(
+            lexemes, find_shared_dictionary_translations(*lexemes, graph)
+        )
+        for source in graph.get_evidence(lexeme, translation).sources
+    }
+
+
+def is_excluded_pair(first: Lexeme, second: Lexeme, graph: TranslationGraph) -> bool:
+    return (
+        are_variants(first, second)
+        or have_contrasting_forms(first, second)
+        or is_offensive(first) != is_offensive(second)
+        or is_feminine_counterpart(first, second, graph)
+        or is_feminine_counterpart(second, first, graph)
     )
-    if distinguishing_sources:
-        return ()
-    if Source.OPEN_MULTILINGUAL_WORDNET in shared_sources:
-        return (Source.BASQUE_WORDNET,)
-    if similarity < MIN_DERIVED_SIMILARITY:
-        return ()
-    return find_shared_translation_sources(first, second, lexicon)
 
 
-def find_shared_translation_sources(
-    first: Lexeme, second: Lexeme, lexicon: MergedLexicon
-) -> tuple[Source, ...]:
-    """Require two translations that dictionaries give for both, or one that is unambiguous."""
-    sources_by_translation = {}
-    for translation in get_translation_weights(first, lexicon.graph):
-        edges = lexicon.graph.get_translations(translation, "eu")
-        if second in edges and not edges[first].is_inferred and not edges[second].is_inferred:
-            sources_by_translation[translation] = edges[first].sources + edges[second].sources
-    is_strong = len(sources_by_translation) > 1 or any(
-        len(lexicon.concepts.get_concepts(translation)) <= MAX_UNAMBIGUOUS_CONCEPT_COUNT
-        for translation in sources_by_translation
-    )
-    return sum(sources_by_translation.values(), ()) if is_strong else ()
-
-
-def are_variants(first: Lexeme, second: Lexeme, lexicon: MergedLexicon) -> bool:
-    return re.sub(r"\W", "", first.term.lower()) == re.sub(r"\W", "", second.term.lower())
+def find_shared_dictionary_translations(
+    first: Lexeme, second: Lexeme, graph: TranslationGraph
+) -> list[Lexeme]:
+    return [
+        translation
+        for language in EVIDENCE_LANGUAGES
+        for translation, evidence in graph.get_translations(first, language).items()
+        if evidence.is_in_dictionary
+        and translation in graph.get_translations(second, language)
+        and graph.get_evidence(second, translation).is_in_dictionary
+    ]

@@ -28,8 +28,6 @@ PARTS_OF_SPEECH = {
     "det": PartOfSpeech.DETERMINER,
     "num": PartOfSpeech.NUMERAL,
     "cnjcoo": PartOfSpeech.CONJUNCTION,
-    "cnjsub": PartOfSpeech.CONJUNCTION,
-    "cnjadv": PartOfSpeech.CONJUNCTION,
     "cnjloc": PartOfSpeech.CONJUNCTION,
     "spost": PartOfSpeech.ADPOSITION,
     "pr": PartOfSpeech.ADPOSITION,
@@ -59,10 +57,11 @@ def parse_apertium(
             continue
         left = Lexeme(left_language, left_term, PARTS_OF_SPEECH[tags[0]])
         right = Lexeme(right_language, right_term, left.pos)
+        is_feminine = {tag.get("n") for tag in right_element.iter("s")} & {"f", "pl"} == {"f"}
         if entry.get("r") != "RL":
-            yield TermPair(left, right, Source.APERTIUM)
+            yield TermPair(left, right, Source.APERTIUM, has_feminine_tag=is_feminine)
         if entry.get("r") != "LR":
-            yield TermPair(right, left, Source.APERTIUM)
+            yield TermPair(right, left, Source.APERTIUM, has_feminine_tag=is_feminine)
 
 
 def read_term(element: ElementTree.Element, language: Language) -> str:
