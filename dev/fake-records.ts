@@ -61,9 +61,16 @@ export const REPLACEMENTS_BY_WORD = new Map([
 export const ARTICLES: ArticlePayload[] = [
   {
     title: 'Donostia',
-    extractHtml: '<p>Donostia Gipuzkoako hiriburua da.</p>',
+    extractHtml: '<p><b>Donostia</b> <a href="/wiki/Gipuzkoa">Gipuzkoako</a> hiriburua da.</p>',
     imageUrl: null,
     sections: [{ heading: 'Geografia', html: '<p>Hiriak hiru hondartza ditu.</p>' }],
     url: 'https://eu.wikipedia.org/wiki/Donostia',
+  },
+  {
+    title: 'Gipuzkoa',
+    extractHtml: '<p><b>Gipuzkoa</b> Euskal Herriko lurralde bat da.</p>',
+    imageUrl: null,
+    sections: [],
+    url: 'https://eu.wikipedia.org/wiki/Gipuzkoa',
   },
 ];

@@ -3,10 +3,10 @@ import max from 'lodash/max';
 import sum from 'lodash/sum';
 
 const MIN_CHARACTER_COUNT = 3;
-const MAX_CHARACTER_COUNT = 24;
-const CHARACTER_WIDTH = 8.5;
+const MAX_CHARACTER_COUNT = 22;
+const CHARACTER_WIDTH = 8;
 // The cell's padding, and a margin for text that is wider than average.
-const CELL_EXTRA_WIDTH = 24;
+const CELL_EXTRA_WIDTH = 22;
 const MAX_COLUMN_SPAN = 100;
 
 export interface CellContent {

@@ -7,7 +7,7 @@ from lxml.html import HtmlElement
 
 from hitzontzi.encyclopedia.conversion.inline import render_inline, wrap_content
 
-LABEL_DECORATION = " \u00a0•·-–:"
+LABEL_DECORATION = " •·-–:"
 
 
 @dataclass
@@ -27,7 +27,9 @@ def render_infobox(infobox: HtmlElement) -> list[str]:
             etree.strip_elements(cell, "figure", "img", with_tail=False)
         match [content for cell in cells if (content := render_inline(cell))]:
             case [label, *values] if values:
-                groups[-1].facts.append((label.strip(LABEL_DECORATION), " · ".join(values)))
+                # The label column is narrow, so a label must be able to wrap.
+                label = label.replace("\u00a0", " ").strip(LABEL_DECORATION)
+                groups[-1].facts.append((label, " · ".join(values)))
             case [heading] if len(cells) == 1 and cells[0].tag != "td" and row_index > 0:
                 groups.append(FactGroup(heading))
             case [value] if len(cells) == 1 and groups[-1].heading:

@@ -31,7 +31,7 @@ export function ArticleHeader({ query, article, isCached }: ArticleHeaderProps):
     <>
       {article.imageUrl !== null && <LeadImage query={query} article={article} />}
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="headword" accessibilityLanguage="eu">
+        <AppText role="heading" variant="headword" selectable accessibilityLanguage="eu">
           {article.title}
         </AppText>
         {isCached && <CachedBadge />}

@@ -19,7 +19,14 @@ const BLOCK_MARGINS = { marginTop: 0, marginBottom: SPACING.md, marginLeft: 0, m
 
 function createTagStyles(colors: Colors): MixedStyleRecord {
   const factCell = { paddingVertical: SPACING.sm, borderTopWidth: 1, borderColor: colors.border };
-  const tableCell = { ...CAPTION_TEXT, padding: SPACING.sm };
+  // Unlike the default `flex: 1`, this takes the height of a row from its text.
+  const tableCell = {
+    ...CAPTION_TEXT,
+    flex: 0,
+    flexGrow: 1,
+    flexBasis: 'auto',
+    padding: SPACING.sm,
+  } as const;
   // The weight and the slant are part of the font family, so the default ones are reset.
   const label = { ...TEXT_STYLES.captionLabel, fontWeight: 'normal' } as const;
   const heading = {
@@ -35,7 +42,7 @@ function createTagStyles(colors: Colors): MixedStyleRecord {
     sub: { fontSize: 11 },
     sup: { fontSize: 11 },
     p: BLOCK_MARGINS,
-    h3: { ...TEXT_STYLES.label, ...heading },
+    h3: { ...TEXT_STYLES.label, ...heading, fontSize: BODY_TEXT.fontSize },
     h4: { ...label, ...heading },
     ul: { ...BLOCK_MARGINS, paddingLeft: SPACING.md },
     ol: { ...BLOCK_MARGINS, paddingLeft: SPACING.lg },
@@ -63,14 +70,14 @@ function createTagStyles(colors: Colors): MixedStyleRecord {
     dl: { ...BLOCK_MARGINS, ...COMPACT_TEXT, flexDirection: 'row', flexWrap: 'wrap' },
     dt: {
       ...factCell,
-      width: '38%',
-      paddingRight: SPACING.sm,
+      width: '40%',
+      paddingRight: SPACING.md,
       color: colors.textMuted,
       fontFamily: FONTS.sans,
       fontSize: CAPTION_TEXT.fontSize,
       fontWeight: 'normal',
     },
-    dd: { ...factCell, width: '60%', flexGrow: 1, marginLeft: 0 },
+    dd: { ...factCell, width: '58%', flexGrow: 1, marginLeft: 0 },
     caption: { ...label, marginBottom: SPACING.sm },
     th: { ...tableCell, ...label, backgroundColor: colors.surfaceMuted },
     td: tableCell,

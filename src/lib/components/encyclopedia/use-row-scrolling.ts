@@ -29,9 +29,18 @@ export function useRowScrolling<TRow>(rowCount: number): RowScrolling<TRow> {
 
   function scrollToRow(index: number): void {
     targetRef.current = { index, deadline: Date.now() + LAYOUT_TIMEOUT_MS };
-    const rowView = rowViewsRef.current[index];
+    scrollToTarget();
+  }
+
+  function scrollToTarget(): void {
+    const target = targetRef.current;
+    if (!target || target.index >= rowCount || Date.now() > target.deadline) {
+      return;
+    }
+    const rowView = rowViewsRef.current[target.index];
     if (!rowView) {
-      listRef.current?.scrollToIndex({ index, animated: false });
+      target.deadline = Date.now() + LAYOUT_TIMEOUT_MS;
+      listRef.current?.scrollToIndex({ index: target.index, animated: false });
       return;
     }
     headerRef.current?.measureInWindow((_headerX, headerY) =>
@@ -49,12 +58,7 @@ export function useRowScrolling<TRow>(rowCount: number): RowScrolling<TRow> {
     onScrollBeginDrag: cancelScrolling,
     onScrollToIndexFailed: ({ highestMeasuredFrameIndex }) =>
       listRef.current?.scrollToIndex({ index: highestMeasuredFrameIndex, animated: false }),
-    onContentSizeChange: () => {
-      const target = targetRef.current;
-      if (target && target.index < rowCount && Date.now() < target.deadline) {
-        scrollToRow(target.index);
-      }
-    },
+    onContentSizeChange: scrollToTarget,
   };
   return { listRef, headerRef, listProps, registerRow, scrollToRow, cancelScrolling };
 }
