@@ -9,11 +9,8 @@ from typing import Any, NamedTuple
 
 from hitzontzi.lexicon.content import PartOfSpeech
 from hitzontzi.lexicon.inflection import Analysis, Inflection, Morpheme
-from hitzontzi.lexicon.lemmatizer.candidate import (
-    FALLBACK_COST,
-    Candidate,
-    StemClass,
-)
+from hitzontzi.lexicon.lemmatizer.candidate import FALLBACK_COST, Candidate, StemClass
+from hitzontzi.lexicon.normalization import remove_diacritics
 
 # Per million words; keeps the logarithm finite for a headword that the frequency list lacks.
 FREQUENCY_SMOOTHING = 0.5
@@ -104,6 +101,8 @@ def can_be_imported_form(candidate: Candidate) -> bool:
 
 
 def get_readings(candidate: Candidate, row: LexiconRow) -> Iterator[Reading]:
+    if row.key != candidate.key:
+        return
     if row.form_analyses is None:
         # Most sources label a name as a common noun.
         implied_parts = [PartOfSpeech.PROPER_NOUN] if row.headword[0].isupper() else []
@@ -119,10 +118,13 @@ def get_readings(candidate: Candidate, row: LexiconRow) -> Iterator[Reading]:
 def rank_matches(
     form: str, candidates: list[Candidate], rows_by_key: Mapping[str, list[LexiconRow]]
 ) -> list[EntryMatch]:
-    """List the entries for `form`: an exact headword first, then by descending score."""
+    """List the entries for `form`: an exact headword first, then by descending score.
+
+    The keys of `rows_by_key` have no diacritics.
+    """
     readings_by_headword = defaultdict(list)
     for candidate in candidates:
-        for row in rows_by_key.get(candidate.key, ()):
+        for row in rows_by_key.get(remove_diacritics(candidate.key), ()):
             for reading in get_readings(candidate, row):
                 readings_by_headword[row.headword].append(reading)
     matches = [
@@ -131,6 +133,19 @@ def rank_matches(
     ]
     matches.sort(key=lambda match: (not match.is_exact, -match.score))
     return [match for match in matches if match.score >= matches[0].score - SCORE_MARGIN]
+
+
+def append_accented_homographs(
+    matches: list[EntryMatch], rows_by_key: Mapping[str, list[LexiconRow]]
+) -> list[EntryMatch]:
+    """A word without its accent can be another word: numero, of numerar, also offers número."""
+    form = matches[0].form
+    headwords = {match.headword for match in matches}
+    return matches + [
+        EntryMatch(form, [Reading(row, (), FALLBACK_COST)])
+        for row in rows_by_key.get(form, ())
+        if row.key != form and row.form_analyses is None and row.headword not in headwords
+    ]
 
 
 def select_likeliest_match(matches: list[EntryMatch]) -> EntryMatch:

@@ -12,11 +12,13 @@ from hitzontzi.lexicon.lemmatizer.candidate import Candidate
 from hitzontzi.lexicon.matching import (
     EntryMatch,
     LexiconRow,
+    append_accented_homographs,
     can_be_imported_form,
     rank_matches,
     select_likeliest_match,
 )
 from hitzontzi.lexicon.models import Entry, InflectedForm
+from hitzontzi.lexicon.normalization import remove_diacritics
 from hitzontzi.lexicon.query_variants import get_query_variants
 
 ENTRY_COLUMNS = (Entry.headword, Entry.frequency, Entry.parts_of_speech, cast(Entry.content, Text))
@@ -28,22 +30,23 @@ LEXICON_ROWS_STATEMENT: Executable = union_all(
     .where(InflectedForm.key == any_(bindparam("form_keys", type_=ARRAY(Text)))),
     select(Entry.key, *ENTRY_COLUMNS, null(), false())
     .where(Entry.direction == bindparam("direction"))
-    .where(Entry.key == any_(bindparam("lemma_keys", type_=ARRAY(Text)))),
+    .where(Entry.unaccented_key == any_(bindparam("unaccented_keys", type_=ARRAY(Text)))),
 )
 
 
 def fetch_lexicon_rows(
     direction: LexiconDirection, candidates: list[Candidate]
 ) -> dict[str, list[LexiconRow]]:
+    """Group the rows for `candidates` by their key without diacritics."""
     form_keys = {candidate.key for candidate in candidates if can_be_imported_form(candidate)}
     parameters = {
         "direction": direction,
-        "lemma_keys": list({candidate.key for candidate in candidates}),
+        "unaccented_keys": list({remove_diacritics(candidate.key) for candidate in candidates}),
         "form_keys": list(form_keys) if get_source_language(direction) == "eu" else [],
     }
     rows_by_key = defaultdict(list)
     for row in map(LexiconRow._make, fetch_rows(LEXICON_ROWS_STATEMENT, parameters)):
-        rows_by_key[row.key].append(row)
+        rows_by_key[remove_diacritics(row.key)].append(row)
     return rows_by_key
 
 
@@ -68,7 +71,8 @@ def resolve_terms(direction: LexiconDirection, terms: list[str]) -> dict[str, li
         ]
         if match_lists:
             # The first variant that is a headword, or else the first that is a form of one.
-            matches_by_term[term] = max(match_lists, key=lambda matches: matches[0].is_exact)
+            best_matches = max(match_lists, key=lambda matches: matches[0].is_exact)
+            matches_by_term[term] = append_accented_homographs(best_matches, rows_by_key)
     return matches_by_term
 
 

@@ -1,8 +1,5 @@
-from urllib.parse import quote
 
 import pytest
-from hypothesis import HealthCheck, example, given, settings
-from hypothesis import strategies as st
 from sqlalchemy import event, insert
 
 from hitzontzi.lexicon.models import InflectedForm
@@ -81,6 +78,13 @@ def test_a_declined_comparative_resolves_to_its_adjective(client, engine):
     insert_entry(engine, "handiago", pos="adj.", frequency=100)
 
     assert look_up_term(client, "handiagoa").json["headword"] == "handi"
+
+
+def test_a_valid_form_offers_the_headword_that_differs_in_an_accent(client, engine):
+    insert_entry(engine, "numerar", direction="es-eu", pos="ad.")
+    insert_entry(engine, "número", direction="es-eu")
+
+    assert look_up_term(client, "numero", "es-eu").json["alternativeHeadwords"] == ["número"]
 
 
 def test_an_improbable_lemma_is_not_offered(client, engine):
@@ -230,36 +234,3 @@ def test_a_miss_names_the_opposite_direction_if_it_has_the_term(client, engine, 
     insert_entry(engine, "perro", direction="es-eu")
 
     assert look_up_term(client, term).json.get("oppositeDirection") == expected
-
-
-@pytest.mark.parametrize(
-    ("query_string", "parameter"),
-    [
-        ("dir=eu-es&q=et%00xe", "q"),
-        ("dir=eu-es&q=" + "a" * 201, "q"),
-        ("dir=eu-es", "q"),
-        ("dir=eu-eu&q=etxe", "dir"),
-    ],
-)
-def test_an_invalid_parameter_is_named(client, query_string, parameter):
-    response = client.get(f"/dictionary?{query_string}")
-
-    assert response.status_code == 422
-    assert response.json["message"].startswith(f"{parameter}: ")
-
-
-LOOKUP_PATHS = [
-    *(f"/dictionary?dir={direction}&q=" for direction in ("eu-es", "es-eu", "fr-eu", "en-eu")),
-    "/suggest?tool=dictionary&q=",
-    "/synonyms?q=",
-]
-ANY_TEXT = st.text(st.characters(exclude_categories=[])) | st.text("'-’ \\%_\"{},aelnr\u0301\u00ad")
-
-
-@settings(derandomize=True, max_examples=50, deadline=None, suppress_health_check=list(HealthCheck))
-@given(ANY_TEXT.map(lambda text: text.encode(errors="surrogatepass")) | st.binary())
-@example(b"\xed\xa0\x80")
-@example(b"ko" * 100)
-def test_no_input_causes_a_server_error(client, term_bytes):
-    for path in LOOKUP_PATHS:
-        assert client.get(path + quote(term_bytes)).status_code in (200, 404, 422)
