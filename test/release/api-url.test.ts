@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
-import { EXPO_CLI_PATH, OFFLINE_ENV } from '@/test/release/prebuild';
+import { EXPO_CLI_PATH, OFFLINE_ENV } from '@/test/release/expo-cli';
 
 /** Loads metro.config.js in a child process, which prints `cacheVersion`. */
 function loadMetroConfig(apiUrl: string | undefined, env = {}) {

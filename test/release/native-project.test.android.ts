@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 
 import { packages } from '@/package-lock.json';
 import { CACHE_CAPACITY_BYTES } from '@/src/lib/storage/result-cache';
-import { setUpNativeProject } from '@/test/release/prebuild';
+import { setUpNativeProject } from '@/test/release/expo-cli';
 
 const MANIFEST_PATH = 'app/src/main/AndroidManifest.xml';
 

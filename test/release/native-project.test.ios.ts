@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@/src/lib/languages';
-import { setUpNativeProject } from '@/test/release/prebuild';
+import { setUpNativeProject } from '@/test/release/expo-cli';
 
 const INFO_PLIST_PATH = 'Hitzontzi/Info.plist';
 const PROMPT_KEYS = [

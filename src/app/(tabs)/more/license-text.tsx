@@ -1,0 +1,1 @@
+export { LicenseTextScreen as default } from '@/src/lib/components/about/license-text-screen';
