@@ -4,6 +4,7 @@ test.each([
   ['<p>A<script>alert(1)</script><style>p{}</style></p>', '<p>A</p>'],
   ['<p onclick="alert(1)" style="color:red">A</p>', '<p>A</p>'],
   ['<a href="javascript:alert(1)">A</a>', '<a>A</a>'],
+  ['<p class="constructor">A</p>', '<p>A</p>'],
   ['<a href="tel:1">A</a>', '<a>A</a>'],
   ['<iframe src="https://example.org"></iframe><font>A</font>', 'A'],
 ])('%s is reduced to %s', (html, expected) => {

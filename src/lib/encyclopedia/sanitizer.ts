@@ -8,6 +8,14 @@ const TAGS_WITHOUT_ATTRIBUTES = [
   ...['caption', 'dd', 'dl', 'dt', 'li', 'table', 'tr', 'ul'],
 ];
 
+const CLASS_NAMES = ['formula', 'note'];
+
+function isForbiddenAttribute(name: string, value: string): boolean {
+  return (
+    (name === 'href' && !parseLink(value)) || (name === 'class' && !CLASS_NAMES.includes(value))
+  );
+}
+
 const filter = new FilterXSS({
   allowList: {
     ...Object.fromEntries(TAGS_WITHOUT_ATTRIBUTES.map((tag) => [tag, []])),
@@ -21,7 +29,7 @@ const filter = new FilterXSS({
   stripIgnoreTag: true,
   stripIgnoreTagBody: ['script', 'style'],
   // An empty string removes the attribute, and undefined applies the allowlist.
-  onTagAttr: (_tag, name, value) => (name === 'href' && !parseLink(value) ? '' : undefined),
+  onTagAttr: (_tag, name, value) => (isForbiddenAttribute(name, value) ? '' : undefined),
 });
 
 /** Reduces `html` to the vocabulary in docs/encyclopedia.md, without trusting the server. */
