@@ -17,4 +17,4 @@ const withAsyncStorageSize = (config) =>
     return gradleConfig;
   });
 
-module.exports = { default: withAsyncStorageSize, DATABASE_SIZE_MB };
+module.exports = withAsyncStorageSize;
