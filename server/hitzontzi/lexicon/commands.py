@@ -15,7 +15,6 @@ from hitzontzi.database import create_session, get_engine
 from hitzontzi.hunspell import HunspellUnavailableError
 from hitzontzi.lexicon.importer import SourceFileError, import_lexicon
 from hitzontzi.lexicon.importer.core_vocabulary_check import check_core_pairs
-from hitzontzi.lexicon.importer.pipeline import load_sources
 from hitzontzi.lexicon.models import Entry
 
 lexicon_commands = AppGroup("lexicon", help="Manage the dictionary data.")
@@ -63,7 +62,7 @@ def print_headword_counts() -> None:
 @report_errors()
 def check_core_vocabulary(source_directory: Path | None) -> None:
     """List the core vocabulary's eu-es pairs that no external source confirms."""
-    confirmations = check_core_pairs(load_sources(get_settings(), source_directory))
+    confirmations = check_core_pairs(get_settings(), source_directory)
     for (basque_key, spanish_key), is_confirmed in confirmations.items():
         if not is_confirmed:
             click.echo(f"{basque_key}\t{spanish_key}")

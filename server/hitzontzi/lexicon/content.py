@@ -65,8 +65,11 @@ class Source(StrEnum):
     CORE_VOCABULARY = "Hitzontzi core vocabulary (model-written)"
 
 
+SOURCE_ORDER = tuple(Source)
+
+
 def sort_sources(sources: set[Source]) -> list[str]:
-    return [source for source in Source if source in sources]
+    return sorted(sources, key=SOURCE_ORDER.index)
 
 
 class Sense(ApiModel):

@@ -9,6 +9,9 @@ from hitzontzi.lexicon.languages import LANGUAGES_BY_DIRECTION, Language
 from hitzontzi.lexicon.lemmatizer import get_candidates
 from hitzontzi.lexicon.normalization import create_key
 
+# Per million words. Rarer forms hardly affect a ranking, and take seconds to lemmatize.
+MIN_FORM_FREQUENCY = 0.8
+
 
 class LemmaIndex:
     def __init__(self, data: SourceData, graph: TranslationGraph) -> None:
@@ -18,14 +21,18 @@ class LemmaIndex:
             for lexeme in graph.get_headwords(source_language, target_language):
                 self._attestations[lexeme] += graph.get_best_weight(lexeme, target_language)
 
-        self._lexemes_by_key: dict[tuple[Language, str], list[Lexeme]] = defaultdict(list)
+        self._lexemes_by_key: dict[Language, dict[str, list[Lexeme]]] = defaultdict(dict)
         for lexeme in self._attestations:
-            self._lexemes_by_key[lexeme.language, create_key(lexeme.term)].append(lexeme)
+            self._lexemes_by_key[lexeme.language].setdefault(create_key(lexeme.term), []).append(
+                lexeme
+            )
 
         self._frequencies: dict[Lexeme, float] = defaultdict(float)
         for language, form_counts in data.form_counts.items():
             million_words = sum(form_counts.values()) / 1e6
             for form, count in form_counts.items():
+                if count / million_words < MIN_FORM_FREQUENCY:
+                    continue
                 for lexeme, probability in self.find_lemmas(create_key(form), language).items():
                     self._frequencies[lexeme] += probability * count / million_words
 
@@ -36,8 +43,8 @@ class LemmaIndex:
         """
         weights: dict[Lexeme, float] = {}
         for candidate in get_candidates(key, language):
-            for lexeme in self._lexemes_by_key.get((language, candidate.key), ()):
-                if candidate.accepts_parts_of_speech([lexeme.pos]):
+            for lexeme in self._lexemes_by_key[language].get(candidate.key, ()):
+                if candidate.accepts_parts_of_speech([lexeme.inflection_pos]):
                     weight = self._attestations[lexeme] ** 2 * math.exp(-candidate.cost)
                     weights.setdefault(lexeme, weight)
         total_weight = sum(weights.values())
@@ -47,6 +54,6 @@ class LemmaIndex:
         """Return the occurrences of the lexeme and its inflected forms per million words."""
         return self._frequencies.get(lexeme, 0.0)
 
-    def get_key_frequency(self, key: str, language: Language) -> float:
-        """Return the total frequency of all lexemes that have `key`."""
-        return sum(map(self.get_frequency, self._lexemes_by_key.get((language, key), ())))
+    def get_lexemes_by_key(self, language: Language) -> dict[str, list[Lexeme]]:
+        """Lexemes that differ only in part of speech or in case have one key, and one entry."""
+        return self._lexemes_by_key[language]

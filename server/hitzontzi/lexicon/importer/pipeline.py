@@ -38,24 +38,22 @@ def import_lexicon(engine: Engine, settings: Settings, source_directory: Path | 
 
     Raises SourceFileError before the database is modified.
     """
-    store_lexicon(engine, load_sources(settings, source_directory), has_external_sources=True)
+    data = read_source_data(get_source_files(source_directory))
+    build_lexicon(engine, settings, data, has_external_sources=True)
 
 
 def import_core_vocabulary(engine: Engine, settings: Settings) -> None:
     """Replace the lexicon with the core vocabulary alone, which needs no download."""
     data = SourceData(core_concepts=read_core_vocabulary())
-    store_lexicon(engine, data, has_external_sources=False)
+    build_lexicon(engine, settings, data, has_external_sources=False)
 
 
-def load_sources(settings: Settings, source_directory: Path | None) -> SourceData:
-    data = read_source_data(get_source_files(source_directory))
+def build_lexicon(
+    engine: Engine, settings: Settings, data: SourceData, *, has_external_sources: bool
+) -> None:
     clean_source_data(data, settings)
-    return data
-
-
-def store_lexicon(engine: Engine, data: SourceData, *, has_external_sources: bool) -> None:
     lexicon = merge_sources(data)
-    core_sentences = [concept.example for concept in data.core_concepts if concept.example]
+    core_sentences = [example for concept in data.core_concepts for example in concept.examples]
     sentences = core_sentences + data.sentences
     examples = ExampleIndex(sentences, lexicon.lemmas)
     replace_tables(

@@ -20,9 +20,11 @@ ROUTES: tuple[tuple[Language, Language, Language], ...] = (
     ("fr", "es", "eu"),
     ("fr", "en", "eu"),
 )
-PATH_WEIGHT = 0.6
+# The weight that a path of full strength adds to an edge.
+DICTIONARY_PATH_WEIGHT = 1.1
+SYNSET_PATH_WEIGHT = 0.6
 MIN_STEP_STRENGTH = 0.4
-MIN_NEW_EDGE_WEIGHT = 0.5
+MIN_NEW_EDGE_STRENGTH = 0.5
 
 
 class PivotPath(NamedTuple):
@@ -31,7 +33,7 @@ class PivotPath(NamedTuple):
     headword: Lexeme
     pivot: Lexeme
     translation: Lexeme
-    weight: float
+    strength: float
 
 
 def add_pivot_evidence(graph: TranslationGraph, concepts: ConceptIndex) -> None:
@@ -39,56 +41,64 @@ def add_pivot_evidence(graph: TranslationGraph, concepts: ConceptIndex) -> None:
     # All paths are collected first, so that none contains an inferred edge.
     paths = [
         path
-        for source_language, pivot_language, language in ROUTES
-        for headword in graph.get_headwords(source_language, pivot_language)
-        for path in find_best_paths(graph, headword, pivot_language, language)
-        if path.translation in graph.get_translations(headword, language)
+        for route in ROUTES
+        for path in find_best_paths(graph, *route)
+        if path.translation in graph.get_translations(path.headword, path.translation.language)
         or is_reliable(path, graph, concepts)
     ]
-    for headword, pivot, translation, weight in paths:
+    for headword, pivot, translation, strength in paths:
+        first, second = graph.get_evidence(headword, pivot), graph.get_evidence(pivot, translation)
+        is_dictionary_path = first.is_in_dictionary and second.is_in_dictionary
         evidence = graph.connect_lexemes(headword, translation)
-        evidence.weight += PATH_WEIGHT * weight
+        evidence.weight += strength * (
+            DICTIONARY_PATH_WEIGHT if is_dictionary_path else SYNSET_PATH_WEIGHT
+        )
         if not evidence.sources:
-            evidence.is_inferred = True
-            evidence.sources = (
-                graph.get_evidence(headword, pivot).sources
-                + graph.get_evidence(pivot, translation).sources
-            )
+            evidence.sources, evidence.is_inferred = first.sources + second.sources, True
 
 
 def find_best_paths(
-    graph: TranslationGraph, headword: Lexeme, pivot_language: Language, language: Language
-) -> list[PivotPath]:
-    """Return the strongest path to each translation."""
-    paths: dict[Lexeme, PivotPath] = {}
-    for pivot, first_strength in get_strengths(graph, headword, pivot_language):
-        for translation, second_strength in get_strengths(graph, pivot, language):
-            weight = first_strength * second_strength
-            if translation not in paths or weight > paths[translation].weight:
-                paths[translation] = PivotPath(headword, pivot, translation, weight)
-    return list(paths.values())
+    graph: TranslationGraph,
+    source_language: Language,
+    pivot_language: Language,
+    target_language: Language,
+) -> Iterator[PivotPath]:
+    """Yield the strongest path from each headword to each translation."""
+    second_steps = {
+        pivot: get_strengths(graph, pivot, target_language)
+        for pivot in graph.get_headwords(pivot_language, target_language)
+    }
+    for headword in graph.get_headwords(source_language, pivot_language):
+        paths: dict[Lexeme, PivotPath] = {}
+        for pivot, first_strength in get_strengths(graph, headword, pivot_language):
+            for translation, second_strength in second_steps.get(pivot, ()):
+                strength = first_strength * second_strength
+                if translation not in paths or strength > paths[translation].strength:
+                    paths[translation] = PivotPath(headword, pivot, translation, strength)
+        yield from paths.values()
 
 
 def get_strengths(
     graph: TranslationGraph, headword: Lexeme, language: Language
-) -> Iterator[tuple[Lexeme, float]]:
-    """Yield the main translations of `headword`, with their weights scaled to at most 1."""
+) -> list[tuple[Lexeme, float]]:
+    """Return the main translations of `headword`, with their weights scaled to at most 1."""
     scale = max(1.0, graph.get_best_weight(headword, language))
-    for translation, evidence in graph.get_translations(headword, language).items():
-        if evidence.weight / scale >= MIN_STEP_STRENGTH:
-            yield translation, evidence.weight / scale
+    return [
+        (translation, evidence.weight / scale)
+        for translation, evidence in graph.get_translations(headword, language).items()
+        if evidence.weight / scale >= MIN_STEP_STRENGTH
+    ]
 
 
 def is_reliable(path: PivotPath, graph: TranslationGraph, concepts: ConceptIndex) -> bool:
-    headword, pivot, translation, weight = path
-    if weight < MIN_NEW_EDGE_WEIGHT or (
-        (is_offensive(translation) or is_offensive(headword)) and not is_offensive(pivot)
-    ):
+    headword, pivot, translation, strength = path
+    if strength < MIN_NEW_EDGE_STRENGTH:
         return False
     # The Spanish sources are the most complete, so a path only fills their gaps.
-    if "es" in (headword.language, translation.language) and graph.get_translations(
-        headword, translation.language
-    ):
+    is_spanish_pair = "es" in (headword.language, translation.language)
+    if is_spanish_pair and graph.get_translations(headword, translation.language):
         return False
     # A synset can link the headword to a rare meaning of the pivot. A dictionary seldom does.
-    return graph.get_evidence(headword, pivot).is_in_dictionary or not concepts.is_ambiguous(pivot)
+    if concepts.is_ambiguous(pivot) and not graph.get_evidence(headword, pivot).is_in_dictionary:
+        return False
+    return is_offensive(pivot) or not (is_offensive(headword) or is_offensive(translation))

@@ -42,6 +42,8 @@ def rank_translations(
         for headword in headwords
         for translation, evidence in lexicon.graph.get_translations(headword, language).items()
     ]
+    if len(candidates) <= 1:
+        return candidates
     best_weight = max(candidate.evidence.weight for candidate in candidates)
     selected: list[RankedTranslation] = []
     for candidate in sorted(candidates, key=lambda item: -calculate_score(item, lexicon)):

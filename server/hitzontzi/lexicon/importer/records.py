@@ -14,6 +14,12 @@ class Lexeme(NamedTuple):
     term: str
     pos: PartOfSpeech
 
+    @property
+    def inflection_pos(self) -> PartOfSpeech:
+        """The external sources label names as nouns, but Basque names inflect differently."""
+        is_name = self.pos is PartOfSpeech.NOUN and self.term[0].isupper()
+        return PartOfSpeech.PROPER_NOUN if is_name else self.pos
+
 
 class TermPair(NamedTuple):
     """One row of a bilingual dictionary: `headword` translates to `translation`."""
@@ -43,7 +49,7 @@ class Concept:
     members: dict[Language, list[Lexeme]] = field(default_factory=dict)
     # The members that Wiktionary lists for a synset. The wordnets are partly machine-translated.
     verified_members: tuple[Lexeme, ...] = ()
-    example: ParallelSentence | None = None
+    examples: tuple[ParallelSentence, ...] = ()
 
     def get_members(self, language: Language) -> list[Lexeme]:
         return self.members.get(language, [])

@@ -1,11 +1,12 @@
 """Groups the translations of a headword by part of speech and meaning."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from hitzontzi.lexicon.content import Domain
+from hitzontzi.lexicon.importer.concept_index import ConceptIndex
 from hitzontzi.lexicon.importer.merged_lexicon import MergedLexicon
 from hitzontzi.lexicon.importer.ranking import MAIN_TRANSLATION_COUNT, RankedTranslation
-from hitzontzi.lexicon.importer.records import Concept, Lexeme
+from hitzontzi.lexicon.importer.records import Lexeme, ParallelSentence
 from hitzontzi.lexicon.importer.translation_graph import TranslationGraph
 from hitzontzi.lexicon.importer.variants import are_variants
 from hitzontzi.lexicon.languages import Language
@@ -23,7 +24,7 @@ class TranslationGroup:
     # Lexemes of a third language that identify the meaning: `bank` or `bench` for `banco`.
     meanings: list[Lexeme]
     domain: Domain | None = None
-    core_concept: Concept | None = None
+    examples: list[ParallelSentence] = field(default_factory=list)
 
 
 def group_translations(
@@ -31,17 +32,22 @@ def group_translations(
 ) -> list[TranslationGroup]:
     """Start with the core vocabulary's senses, then assign each other translation to a sense."""
     groups = create_core_groups(ranked, lexicon)
-    for headword, translation, evidence in ranked:
+    for item in ranked:
         listed = (lexeme for group in groups for lexeme in group.translations)
-        if any(are_variants(translation, lexeme) for lexeme in listed):
+        if any(are_variants(item.translation, lexeme) for lexeme in listed):
             continue
-        meanings = find_meanings(headword, translation, lexicon.graph)
-        new_group = TranslationGroup(headword, [translation], meanings, evidence.domain)
-        match = next((group for group in groups if is_same_sense(group, new_group, lexicon)), None)
+        meanings = find_meanings(item, lexicon.graph) if len(ranked) > 1 else []
+        match = next(
+            (group for group in groups if has_sense(group, item, meanings, lexicon.concepts)), None
+        )
         if match is None:
-            groups.append(new_group)
+            groups.append(
+                TranslationGroup(
+                    item.headword, [item.translation], meanings[:1], item.evidence.domain
+                )
+            )
         elif can_extend_group(match, groups):
-            match.translations.append(translation)
+            match.translations.append(item.translation)
     parts_of_speech = [group.headword.pos for group in groups]
     return sorted(
         groups[:MAX_SENSE_COUNT], key=lambda group: parts_of_speech.index(group.headword.pos)
@@ -69,7 +75,7 @@ def create_core_groups(
             concept.members[source_language][0],
             list(translations),
             concept.members[get_third_language(source_language, target_language)],
-            core_concept=concept,
+            examples=list(concept.examples),
         )
         groups.setdefault(frozenset(lexeme.term for lexeme in translations), group)
     return list(groups.values())
@@ -79,23 +85,27 @@ def get_third_language(*languages: Language) -> Language:
     return "es" if "en" in languages else "en"
 
 
-def find_meanings(headword: Lexeme, translation: Lexeme, graph: TranslationGraph) -> list[Lexeme]:
-    language = get_third_language(headword.language, translation.language)
-    return graph.find_shared_translations(headword, translation, language)
+def find_meanings(item: RankedTranslation, graph: TranslationGraph) -> list[Lexeme]:
+    language = get_third_language(item.headword.language, item.translation.language)
+    basque = item.headword if item.headword.language == "eu" else item.translation
+    # An inferred edge can pass through the headword, and then has all of its meanings.
+    return [
+        meaning
+        for meaning in graph.find_shared_translations(item.headword, item.translation, language)
+        if not graph.get_evidence(basque, meaning).is_inferred
+    ]
 
 
-def is_same_sense(
-    group: TranslationGroup, new_group: TranslationGroup, lexicon: MergedLexicon
+def has_sense(
+    group: TranslationGroup, item: RankedTranslation, meanings: list[Lexeme], concepts: ConceptIndex
 ) -> bool:
-    if group.headword != new_group.headword or group.domain != new_group.domain:
+    """Return whether `group` has the sense of `item`, whose `meanings` can be unknown."""
+    if group.headword != item.headword or group.domain != item.evidence.domain:
         return False
-    new_translation = new_group.translations[0]
-    if all(
-        lexicon.concepts.are_distinguished(new_translation, item) for item in group.translations
-    ):
+    if all(concepts.are_distinguished(item.translation, other) for other in group.translations):
         return False
-    if group.meanings and new_group.meanings:
-        return group.meanings[0] in new_group.meanings or new_group.meanings[0] in group.meanings
-    if not group.meanings and not new_group.meanings:
+    if group.meanings and meanings:
+        return any(meaning in group.meanings for meaning in meanings)
+    if not group.meanings and not meanings:
         return True
-    return bool(lexicon.concepts.get_shared_concepts(group.translations[0], new_translation))
+    return bool(concepts.get_shared_concepts(group.translations[0], item.translation))

@@ -6,6 +6,7 @@ import pooch
 from tqdm import tqdm
 
 MANIFEST_PATH = Path(__file__).parent.parent / "data" / "source-manifest.txt"
+CACHE_DIRECTORY = pooch.os_cache("hitzontzi") / "lexicon"
 DOWNLOAD_TIMEOUT_SECONDS = 10
 
 
@@ -15,9 +16,7 @@ class SourceFileError(Exception):
 
 def get_source_files(source_directory: Path | None) -> list[Path]:
     """Return the verified files in `source_directory`. If it is None, download them to a cache."""
-    registry = pooch.create(
-        source_directory or pooch.os_cache("hitzontzi") / "lexicon", base_url=""
-    )
+    registry = pooch.create(source_directory or CACHE_DIRECTORY, base_url="")
     registry.load_registry(MANIFEST_PATH)
     if source_directory is None:
         # pooch logs each URL, which would break up the progress bar.

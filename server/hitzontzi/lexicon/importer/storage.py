@@ -1,10 +1,12 @@
 """Replaces the content of the lexicon tables."""
 
 from collections.abc import Iterable, Mapping
-from typing import Any
+from typing import Any, cast
 
-from psycopg.types.json import Jsonb
-from sqlalchemy import JSON, Connection, Engine, delete, text
+import psycopg
+import pydantic_core
+from psycopg.types.json import set_json_dumps
+from sqlalchemy import Connection, Engine, delete, text
 
 from hitzontzi.database import Base
 
@@ -26,12 +28,14 @@ def replace_tables(engine: Engine, rows_by_model: Mapping[type[Base], Iterable[R
 
 def copy_rows(connection: Connection, model: type[Base], rows: Iterable[Row]) -> None:
     """Stream `rows`, each with a value for every column, to PostgreSQL's COPY."""
-    columns = model.__table__.columns
-    column_names = columns.keys()
-    json_names = {column.name for column in columns if isinstance(column.type, JSON)}
-    statement = f"COPY {model.__tablename__} ({', '.join(column_names)}) FROM STDIN"
-    with connection.connection.cursor().copy(statement) as copy:
-        for row in rows:
-            copy.write_row(
-                [Jsonb(row[name]) if name in json_names else row[name] for name in column_names]
-            )
+    column_names = model.__table__.columns.keys()
+    table_name, column_list = model.__tablename__, ", ".join(column_names)
+    driver_connection = cast(psycopg.Connection[Any], connection.connection.driver_connection)
+    with driver_connection.cursor() as cursor:
+        # This function also serializes pydantic models.
+        set_json_dumps(pydantic_core.to_json, cursor)
+        columns = cursor.execute(f"SELECT {column_list} FROM {table_name} LIMIT 0").description
+        with cursor.copy(f"COPY {table_name} ({column_list}) FROM STDIN (FORMAT BINARY)") as copy:
+            copy.set_types([column.type_code for column in columns or ()])
+            for row in rows:
+                copy.write_row([row[name] for name in column_names])

@@ -11,11 +11,11 @@ MAX_SYNONYMS_PER_GROUP = 6
 MIN_SCORE_SHARE = 0.35
 
 
-def create_synonym_content(synonyms: list[Synonym], lexicon: MergedLexicon) -> SynonymContent:
+def create_synonym_content(ranked: list[Synonym], lexicon: MergedLexicon) -> SynonymContent:
     """Put synonyms with the same Spanish gloss in one group. The best synonym labels it."""
     groups: list[SynonymGroup] = []
     sources: set[Source] = set()
-    for synonym in rank_synonyms(synonyms, lexicon):
+    for synonym in ranked:
         if any(synonym.lexeme.term in group.synonyms for group in groups):
             continue
         new_group = create_group(synonym, lexicon)

@@ -26,5 +26,5 @@ def parse_core_vocabulary(path: Path) -> Iterator[Concept]:
                     language: [Lexeme(language, term, pos) for term in row[language].split("|")]
                     for language in get_args(Language)
                 },
-                example=ParallelSentence(texts, Source.CORE_VOCABULARY),
+                examples=(ParallelSentence(texts, Source.CORE_VOCABULARY),),
             )
