@@ -93,6 +93,11 @@ def apply_one_edit(word: str, language: TranslatorLanguage) -> dict[str, float]:
     return select_lowest_costs(generate_edits(word, language), word)
 
 
+def apply_typical_edit(word: str, language: TranslatorLanguage) -> list[str]:
+    costs = apply_one_edit(word, language)
+    return [spelling for spelling, cost in costs.items() if cost <= TYPICAL_EDIT_COST]
+
+
 def apply_two_edits(word: str, language: TranslatorLanguage) -> dict[str, float]:
     """Return the cost of each spelling that is two edits from the lower-case `word`."""
     candidates = (

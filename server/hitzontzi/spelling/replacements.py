@@ -8,9 +8,9 @@ from itertools import islice
 from rapidfuzz.distance import OSA
 
 from hitzontzi.hunspell import Hunspell
-from hitzontzi.lexicon.languages import Direction, TranslatorLanguage
-from hitzontzi.lexicon.queries import find_entries
+from hitzontzi.lexicon.languages import TranslatorLanguage
 from hitzontzi.segmentation.words import copy_capitalization
+from hitzontzi.spelling.frequencies import UNKNOWN_WORD_FREQUENCY, load_frequencies
 from hitzontzi.spelling.hunspell_errors import filter_correct_spellings
 from hitzontzi.spelling.keyboard_edits import generate_keyboard_edits
 from hitzontzi.spelling.learner_edits import TYPICAL_EDIT_COST, apply_one_edit, apply_two_edits
@@ -24,11 +24,6 @@ MAX_TWO_EDIT_SPELLINGS = 200
 ARBITRARY_EDIT_COST = 3
 WORD_SPLIT_COST = 4
 MAX_SCORE_DIFFERENCE = 4
-# In occurrences per million words. The lexicon has no frequency for its rarest headwords.
-RARE_WORD_FREQUENCY = 0.3
-UNKNOWN_WORD_FREQUENCY = 0.03
-
-FREQUENCY_DIRECTIONS: dict[TranslatorLanguage, Direction] = {"eu": "eu-es", "es": "es-eu"}
 
 # The edit cost of each correctly spelled candidate.
 Candidates = dict[str, float]
@@ -54,7 +49,9 @@ def find_replacements(
         for word in pending_words:
             if time.monotonic() < deadline:
                 candidates[word] = search(word.lower()) | candidates[word]
-        frequencies |= load_frequencies([candidates[word] for word in pending_words], language)
+        spellings = (spelling for word in pending_words for spelling in candidates[word])
+        terms = {term for spelling in spellings for term in spelling.split()}
+        frequencies |= load_frequencies(terms, language)
         pending_words = [
             word for word in pending_words if not frequencies.keys() & candidates[word]
         ]
@@ -89,15 +86,6 @@ def search_with_suggest(word: str, hunspell: Hunspell, deadline: float) -> Candi
         if (distance := OSA.distance(word, spelling)) <= MAX_EDIT_DISTANCE
         and spelling.count("-") <= word.count("-")
     }
-
-
-def load_frequencies(
-    candidate_sets: list[Candidates], language: TranslatorLanguage
-) -> dict[str, float]:
-    """Return the frequency of the headword of each candidate word that the lexicon contains."""
-    terms = {term for costs in candidate_sets for spelling in costs for term in spelling.split()}
-    matches = find_entries(FREQUENCY_DIRECTIONS[language], list(terms)) if terms else {}
-    return {term: max(match.frequency, RARE_WORD_FREQUENCY) for term, match in matches.items()}
 
 
 def rank_candidates(word: str, costs: Candidates, frequencies: dict[str, float]) -> list[str]:

@@ -28,7 +28,6 @@ def test_misspelling_has_offsets_and_a_replacement(client):
         ("eu", "Idatzi etchea@example.org helbidera edo ikusi https://example.org/etchea"),
         ("eu", "XVIII. MENDEA"),
         ("eu", "q) привет 你好 😀"),
-        ("es", "Cierra los ojitos."),
         ("es", "La Sra. Xqzaber compró pan, leche, etc. para el nin\u0303o."),
     ],
 )
@@ -43,7 +42,9 @@ def test_capitalized_first_word_of_a_sentence_is_checked(client, text):
     assert [item["word"] for item in check_spelling(client, text)] == ["Etchera"]
 
 
-@pytest.mark.parametrize("word", ["faltarle", "depositárselo", "Permítame", "síganme", "vámonos"])
+@pytest.mark.parametrize(
+    "word", ["faltarle", "depositárselo", "Permítame", "síganme", "vámonos", "jugándonoslo"]
+)
 def test_spanish_verb_with_enclitic_pronouns_is_correct(client, word):
     assert check_spelling(client, word, "es") == []
 
@@ -57,6 +58,12 @@ def test_spanish_headword_that_hunspell_lacks_is_correct(client, engine):
     insert_entry(engine, "fotoperiodo", direction="es-eu")
 
     assert check_spelling(client, "Fotoperiodo y fotoperiodos", "es") == []
+
+
+def test_diminutive_of_a_spanish_headword_is_correct(client, engine):
+    insert_entry(engine, "ojo", direction="es-eu")
+
+    assert check_spelling(client, "Cierra los ojitos.", "es") == []
 
 
 def test_accepted_basque_form_one_edit_from_a_common_word_is_reported(client, engine):
