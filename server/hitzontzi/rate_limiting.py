@@ -17,7 +17,7 @@ def get_client_key() -> str:
     return hmac.digest(secret_key.encode(), get_remote_address().encode(), "sha256").hex()
 
 
-limiter = Limiter(get_client_key, headers_enabled=True, in_memory_fallback_enabled=True)
+limiter = Limiter(get_client_key, in_memory_fallback_enabled=True)
 
 
 def init_app(app: Flask, settings: Settings) -> None:

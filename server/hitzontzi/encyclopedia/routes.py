@@ -6,9 +6,14 @@ from hitzontzi.encyclopedia.schemas import ArticlePayload, ImageQuery, TitleQuer
 from hitzontzi.encyclopedia.titles import MAX_TITLE_BYTES, normalize_title
 from hitzontzi.encyclopedia.wikipedia import Wikipedia
 from hitzontzi.errors import ApiError, ErrorResponse
+from hitzontzi.rate_limiting import limiter
 from hitzontzi.schemas import Completions
 
+# Per route: 35 clients behind one address, each sending a request every 3 s.
+RATE_LIMIT = "700/minute"
+
 blueprint = APIBlueprint("encyclopedia", __name__)
+limiter.limit(RATE_LIMIT)(blueprint)
 
 
 class TitleConverter(PathConverter):
@@ -26,7 +31,7 @@ def get_wikipedia() -> Wikipedia:
 @blueprint.get("/articles/search")
 @blueprint.input(TitleQuery, location="query")
 @blueprint.output(Completions)
-@blueprint.doc(responses=[422, 502, 503])
+@blueprint.doc(responses=[422, 429, 502, 503])
 def search_titles(query_data: TitleQuery) -> Completions:
     """List the article titles that match the query."""
     query = normalize_title(query_data.q)
@@ -35,7 +40,7 @@ def search_titles(query_data: TitleQuery) -> Completions:
 
 @blueprint.get("/articles/<title:title>")
 @blueprint.output(ArticlePayload)
-@blueprint.doc(responses=[404, 422, 502, 503])
+@blueprint.doc(responses=[404, 422, 429, 502, 503])
 def get_article(title: str) -> ArticlePayload:
     """Return an article as sanitized HTML."""
     title = normalize_title(title)
@@ -56,7 +61,7 @@ def get_article(title: str) -> ArticlePayload:
 @blueprint.get("/images")
 @blueprint.input(ImageQuery, location="query")
 @blueprint.output(FileSchema(), content_type="image/*")
-@blueprint.doc(responses=[404, 422, 502, 503])
+@blueprint.doc(responses=[404, 422, 429, 502, 503])
 def get_image(query_data: ImageQuery) -> Response:
     """Return an image from one of Wikimedia's image hosts."""
     if image := get_wikipedia().find_image(query_data.url):

@@ -4,8 +4,10 @@ from urllib.parse import quote
 
 import httpx
 import pytest
+from limits import parse
 from PIL import Image
 
+from hitzontzi.encyclopedia.routes import RATE_LIMIT
 from tests.encyclopedia.parsoid import create_document
 
 SPECIAL_TITLES = ["Nor da?", "AC/DC", "C++", "100%", "Iruñea"]
@@ -166,3 +168,9 @@ def test_image_route_serves_only_raster_images(create_client, media_type):
     client = create_client(lambda _: httpx.Response(200, headers={"Content-Type": media_type}))
 
     assert get_image(client, IMAGE_URL).status_code == 502
+
+
+def test_request_over_the_rate_limit_returns_429(client):
+    responses = [client.get("/articles/search?q=d") for _ in range(parse(RATE_LIMIT).amount + 1)]
+
+    assert [response.status_code for response in responses[-2:]] == [200, 429]
