@@ -14,6 +14,9 @@ const SCREEN_URLS = [
   '/more/settings',
   '/more/suggestions',
   '/more/about',
+  '/more/credits',
+  '/more/licenses',
+  '/more/license-text?name=react',
 ];
 
 const DEVICES = [

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
@@ -77,7 +76,7 @@ export function AppProviders({
         <ThemeProvider>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              {children}
               <ToastHost />
             </SafeAreaProvider>
           </GestureHandlerRootView>

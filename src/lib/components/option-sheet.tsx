@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText } from '@/src/lib/components/app-text';
 import { Icon } from '@/src/lib/components/icon';
 import { ListRow } from '@/src/lib/components/list-row';
-import { Sheet } from '@/src/lib/components/sheet';
-import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
-import { SPACING } from '@/src/lib/theme/dimensions';
+import { Sheet, SheetTitle } from '@/src/lib/components/sheet';
 
 export interface OptionProps<T> {
   title: string;
@@ -24,12 +21,9 @@ export function OptionSheet<T extends string | number>({
   onSelect,
   onClose,
 }: OptionProps<T> & { onClose: () => void }): ReactNode {
-  useAnnouncement(title);
   return (
     <Sheet onClose={onClose}>
-      <AppText role="heading" variant="heading" style={styles.title}>
-        {title}
-      </AppText>
+      <SheetTitle>{title}</SheetTitle>
       <View role="radiogroup">
         {options.map((option) => (
           <ListRow
@@ -48,7 +42,3 @@ export function OptionSheet<T extends string | number>({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-});

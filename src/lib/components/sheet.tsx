@@ -10,7 +10,9 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/src/lib/components/app-text';
 import { Overlay } from '@/src/lib/components/overlay';
+import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
 import { SPACING } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
 
@@ -84,7 +86,17 @@ export function Sheet({
   );
 }
 
+export function SheetTitle({ children }: { children: string }): ReactNode {
+  useAnnouncement(children);
+  return (
+    <AppText role="heading" variant="heading" style={styles.title}>
+      {children}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
+  title: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   background: { borderTopLeftRadius: 16, borderTopRightRadius: 16, pointerEvents: 'none' },
   handleArea: { alignItems: 'center', padding: SPACING.sm },
   handle: { width: 36, height: 4, borderRadius: 2 },

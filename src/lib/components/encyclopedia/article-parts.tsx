@@ -6,7 +6,7 @@ import { AppText } from '@/src/lib/components/app-text';
 import { Button } from '@/src/lib/components/button';
 import { Divider } from '@/src/lib/components/card';
 import { LeadImage } from '@/src/lib/components/encyclopedia/lead-image';
-import { useExternalLink } from '@/src/lib/components/encyclopedia/use-external-link';
+import { useExternalLink } from '@/src/lib/hooks/use-external-link';
 import { Icon } from '@/src/lib/components/icon';
 import { CachedBadge } from '@/src/lib/components/lookup/cached-badge';
 import { Touchable } from '@/src/lib/components/touchable';

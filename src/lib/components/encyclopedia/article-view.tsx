@@ -1,8 +1,9 @@
 import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { FlatList, type ListRenderItemInfo, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
+import { AppRefreshControl } from '@/src/lib/components/app-refresh-control';
 import { HtmlBlock } from '@/src/lib/components/encyclopedia/article-html';
 import {
   ArticleCredit,
@@ -118,15 +119,7 @@ export function ArticleView({
         ListHeaderComponentStyle={[surface, styles.header]}
         ListFooterComponentStyle={[surface, styles.footer]}
         ListFooterComponent={<ArticleCredit url={article.url} />}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            colors={[colors.primary]}
-            tintColor={colors.primary}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       />
       {isContentsOpen && (
         <ContentsSheet

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/src/lib/components/app-text';
 import { ListRow } from '@/src/lib/components/list-row';
-import { Sheet } from '@/src/lib/components/sheet';
-import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
-import { SPACING } from '@/src/lib/theme/dimensions';
+import { Sheet, SheetTitle } from '@/src/lib/components/sheet';
 
 interface Props {
   headings: string[];
@@ -17,12 +13,9 @@ interface Props {
 
 export function ContentsSheet({ headings, onSelect, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  useAnnouncement(t('encyclopedia.contents'));
   return (
     <Sheet onClose={onClose}>
-      <AppText role="heading" variant="heading" style={styles.title}>
-        {t('encyclopedia.contents')}
-      </AppText>
+      <SheetTitle>{t('encyclopedia.contents')}</SheetTitle>
       <ListRow
         role="menuitem"
         title={t('encyclopedia.introduction')}
@@ -34,7 +27,3 @@ export function ContentsSheet({ headings, onSelect, onClose }: Props): ReactNode
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-});

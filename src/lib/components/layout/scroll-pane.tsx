@@ -6,11 +6,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { AppRefreshControl } from '@/src/lib/components/app-refresh-control';
 import { ViewportContext } from '@/src/lib/components/layout/scroll-anchor';
 import { SPACING } from '@/src/lib/theme/dimensions';
-import { useTheme } from '@/src/lib/theme/theme';
 
 // In a shorter window, or with larger text, a fixed header and the keyboard would hide the content.
 const MIN_HEIGHT_FOR_FIXED_HEADER = 600;
@@ -32,7 +32,6 @@ export function ScrollPane({
   onRefresh,
   children,
 }: Props): ReactNode {
-  const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   const isHeaderFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEADER;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -59,15 +58,7 @@ export function ScrollPane({
         onScroll={(event) => (scrollOffsetRef.current = event.nativeEvent.contentOffset.y)}
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={onRefresh}
-              colors={[colors.primary]}
-              tintColor={colors.primary}
-              progressBackgroundColor={colors.surface}
-            />
-          )
+          onRefresh && <AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
         }
       >
         <View ref={contentRef}>
