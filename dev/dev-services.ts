@@ -1,3 +1,9 @@
+import { createHttpProvider } from '@/src/lib/api/http-provider';
+import type { Provider } from '@/src/lib/api/provider';
+import { deviceConnection } from '@/src/lib/connection';
+import type { Services } from '@/src/lib/services';
+import { getDeviceDescription } from '@/src/lib/suggestions/device-description';
+import { pickJpegImage } from '@/src/lib/suggestions/image-picker';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { z } from 'zod';
@@ -5,12 +11,6 @@ import { z } from 'zod';
 import { FAKE_PROVIDER_MODES, FakeProvider } from '@/dev/fake-provider';
 import { FAKE_SPEECH_MODES, FakeSpeech } from '@/dev/fake-speech';
 import { KeyValueScreenshots } from '@/dev/key-value-screenshots';
-import { createHttpProvider } from '@/src/lib/api/http-provider';
-import type { Provider } from '@/src/lib/api/provider';
-import { deviceConnection } from '@/src/lib/connection';
-import type { Services } from '@/src/lib/services';
-import { getDeviceDescription } from '@/src/lib/suggestions/device-description';
-import { pickJpegImage } from '@/src/lib/suggestions/image-picker';
 
 /** The dev server runs on the host that serves the bundle, which a phone on the LAN can reach. */
 function getDevServerUrl(): string {

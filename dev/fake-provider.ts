@@ -1,11 +1,3 @@
-import {
-  ARTICLES,
-  ENTRIES_BY_DIRECTION,
-  FAKE_SOURCES,
-  REPLACEMENTS_BY_WORD,
-  SENTENCE_PAIRS,
-  SYNONYM_PAYLOADS,
-} from '@/dev/fake-records';
 import { type Provider, ResponseError } from '@/src/lib/api/provider';
 import type {
   ArticlePayload,
@@ -19,6 +11,14 @@ import type {
   TranslationRequest,
 } from '@/src/lib/api/types';
 import type { Direction } from '@/src/lib/languages';
+import {
+  ARTICLES,
+  ENTRIES_BY_DIRECTION,
+  FAKE_SOURCES,
+  REPLACEMENTS_BY_WORD,
+  SENTENCE_PAIRS,
+  SYNONYM_PAYLOADS,
+} from '@/dev/fake-records';
 
 export const FAKE_PROVIDER_MODES = ['ok', 'slow', 'timeout', 'refuse', 'unreachable'] as const;
 export const SLOW_RESPONSE_MS = 3000;

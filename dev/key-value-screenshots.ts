@@ -1,8 +1,7 @@
-import { toByteArray } from 'base64-js';
-import { randomUUID } from 'expo-crypto';
-
 import type { KeyValueStorage } from '@/src/lib/storage/key-value-storage';
 import type { Screenshots } from '@/src/lib/suggestions/screenshots';
+import { toByteArray } from 'base64-js';
+import { randomUUID } from 'expo-crypto';
 
 const KEY_PREFIX = 'screenshot:';
 

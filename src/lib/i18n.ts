@@ -12,7 +12,6 @@ import en from '@/locales/en.json';
 import es from '@/locales/es.json';
 import eu from '@/locales/eu.json';
 import fr from '@/locales/fr.json';
-import { PARTS } from '@/locales/parts';
 import {
   type Direction,
   getSourceLanguage,
@@ -22,10 +21,10 @@ import {
 } from '@/src/lib/languages';
 
 const RESOURCES = {
-  eu: { translation: { ...eu, ...PARTS.eu } },
-  es: { translation: { ...es, ...PARTS.es } },
-  fr: { translation: { ...fr, ...PARTS.fr } },
-  en: { translation: { ...en, ...PARTS.en } },
+  eu: { translation: eu },
+  es: { translation: es },
+  fr: { translation: fr },
+  en: { translation: en },
 };
 
 declare module 'i18next' {

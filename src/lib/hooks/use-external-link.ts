@@ -7,6 +7,6 @@ import { showToast } from '@/src/lib/toast';
 export function useExternalLink(): (url: string) => void {
   const { t } = useTranslation();
   return (url) => {
-    openURL(url).catch(() => showToast(t('encyclopedia.linkFailed')));
+    openURL(url).catch(() => showToast(t('common.linkFailed')));
   };
 }

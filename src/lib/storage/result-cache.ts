@@ -2,7 +2,6 @@ import noop from 'lodash/noop';
 import range from 'lodash/range';
 import { z } from 'zod';
 
-import { CacheIndex, listCacheKeys, loadCacheIndex } from '@/src/lib/storage/cache-index';
 import {
   cachedResultSchema,
   type CacheMetadata,
@@ -11,6 +10,7 @@ import {
   getChunkKey,
   getEntryKeys,
 } from '@/src/lib/storage/cache-format';
+import { CacheIndex, listCacheKeys, loadCacheIndex } from '@/src/lib/storage/cache-index';
 import type { KeyValueStorage } from '@/src/lib/storage/key-value-storage';
 import { isSameLookup, type LookupKey } from '@/src/lib/storage/lookup-key';
 import { parseJson } from '@/src/lib/storage/parse-json';

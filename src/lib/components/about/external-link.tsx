@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/src/lib/components/app-text';
-import { useExternalLink } from '@/src/lib/hooks/use-external-link';
 import { Icon } from '@/src/lib/components/icon';
 import { Touchable } from '@/src/lib/components/touchable';
+import { useExternalLink } from '@/src/lib/hooks/use-external-link';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
 
 interface Props {

@@ -6,12 +6,12 @@ import { AppText } from '@/src/lib/components/app-text';
 import { Button } from '@/src/lib/components/button';
 import { Divider } from '@/src/lib/components/card';
 import { LeadImage } from '@/src/lib/components/encyclopedia/lead-image';
-import { useExternalLink } from '@/src/lib/hooks/use-external-link';
 import { Icon } from '@/src/lib/components/icon';
 import { CachedBadge } from '@/src/lib/components/lookup/cached-badge';
 import { Touchable } from '@/src/lib/components/touchable';
 import type { Article } from '@/src/lib/encyclopedia/article-search';
 import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
+import { useExternalLink } from '@/src/lib/hooks/use-external-link';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
 
 const LICENSE_NAME = 'CC BY-SA 4.0';

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { HtmlProvider } from '@/src/lib/components/encyclopedia/article-html';
 import { ArticleToolbar } from '@/src/lib/components/encyclopedia/article-toolbar';
 import { ArticleView } from '@/src/lib/components/encyclopedia/article-view';
-import { useExternalLink } from '@/src/lib/hooks/use-external-link';
 import { ScrollPane } from '@/src/lib/components/layout/scroll-pane';
 import { LookupResultView } from '@/src/lib/components/lookup/lookup-result-view';
 import type { Article } from '@/src/lib/encyclopedia/article-search';
 import { useBackButton } from '@/src/lib/hooks/use-back-button';
+import { useExternalLink } from '@/src/lib/hooks/use-external-link';
 import type { LookupState } from '@/src/lib/hooks/use-lookup';
 import type { Search } from '@/src/lib/hooks/use-search';
 

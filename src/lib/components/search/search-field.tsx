@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { AppTextInput } from '@/src/lib/components/app-text-input';
 import { Icon } from '@/src/lib/components/icon';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { MicrophoneButton } from '@/src/lib/components/voice/microphone-button';
+import { useFieldBorder } from '@/src/lib/hooks/use-field-border';
 import type { Language } from '@/src/lib/languages';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
@@ -31,8 +32,7 @@ export function SearchField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
-  const [isFocused, setIsFocused] = useState(false);
-  const borderColor = isFocused ? colors.primary : colors.surface;
+  const border = useFieldBorder();
 
   function handleClear(): void {
     onChangeText('');
@@ -41,7 +41,7 @@ export function SearchField({
   }
 
   return (
-    <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
+    <View style={[styles.field, { backgroundColor: colors.surface }, border.style]}>
       <Icon name="magnify" />
       <AppTextInput
         ref={inputRef}
@@ -55,8 +55,8 @@ export function SearchField({
         disableFullscreenUI
         onChangeText={onChangeText}
         onSubmitEditing={() => onSubmit(text)}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={border.onFocus}
+        onBlur={border.onBlur}
         style={styles.input}
       />
       {text !== '' && <IconButton icon="close" label={t('search.clear')} onPress={handleClear} />}
@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 12,
-    borderWidth: 2,
     borderRadius: 999,
   },
   input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.sm },

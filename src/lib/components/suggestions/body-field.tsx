@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
@@ -7,12 +7,11 @@ import { AppTextInput } from '@/src/lib/components/app-text-input';
 import { Card } from '@/src/lib/components/card';
 import { CharacterCounter } from '@/src/lib/components/character-counter';
 import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
+import { FIELD_BORDER_WIDTH, useFieldBorder } from '@/src/lib/hooks/use-field-border';
 import type { SubmitError } from '@/src/lib/storage/suggestion-store';
 import { getBodyLength, MAX_BODY_LENGTH, MIN_BODY_LENGTH } from '@/src/lib/suggestions/message';
 import { SPACING } from '@/src/lib/theme/dimensions';
-import { useTheme } from '@/src/lib/theme/theme';
 
-const BORDER_WIDTH = 2;
 const LENGTH_LIMITS = { min: MIN_BODY_LENGTH, max: MAX_BODY_LENGTH };
 
 interface Props {
@@ -25,15 +24,13 @@ interface Props {
 
 export function BodyField({ ref, value, placeholder, error, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
   const length = getBodyLength(value);
   const errorMessage = error && t(`suggestions.errors.${error}`, LENGTH_LIMITS);
-  const validBorderColor = isFocused ? colors.primary : colors.surface;
+  const border = useFieldBorder(error !== null);
   useAnnouncement(errorMessage);
 
   return (
-    <Card style={[styles.card, { borderColor: error ? colors.error : validBorderColor }]}>
+    <Card style={[styles.card, border.style]}>
       <AppTextInput
         ref={ref}
         aria-label={t('suggestions.message')}
@@ -41,8 +38,8 @@ export function BodyField({ ref, value, placeholder, error, onChange }: Props): 
         value={value}
         placeholder={placeholder}
         onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={border.onFocus}
+        onBlur={border.onBlur}
         style={styles.input}
       />
       <View style={styles.footer}>
@@ -58,7 +55,7 @@ export function BodyField({ ref, value, placeholder, error, onChange }: Props): 
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md - BORDER_WIDTH, borderWidth: BORDER_WIDTH },
+  card: { padding: SPACING.md - FIELD_BORDER_WIDTH },
   input: { minHeight: 96, maxHeight: 200, padding: 0, textAlignVertical: 'top' },
   footer: {
     flexDirection: 'row',

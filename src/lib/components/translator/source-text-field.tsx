@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
@@ -10,16 +10,15 @@ import { CharacterCounter } from '@/src/lib/components/character-counter';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { MicrophoneButton } from '@/src/lib/components/voice/microphone-button';
 import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
+import { FIELD_BORDER_WIDTH, useFieldBorder } from '@/src/lib/hooks/use-field-border';
 import { MAX_QUERY_LENGTH_BY_TOOL } from '@/src/lib/lookup/lookup';
 import type { TranslatorLanguage } from '@/src/lib/lookup/translation-definition';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
-import { useTheme } from '@/src/lib/theme/theme';
 
 const MIN_INPUT_HEIGHT = 68;
 // A longer text scrolls inside the input, so that Translate fits above the keyboard.
 const MAX_WINDOW_HEIGHT_FRACTION = 0.18;
-const BORDER_WIDTH = 2;
-const PADDING = SPACING.md - BORDER_WIDTH;
+const PADDING = SPACING.md - FIELD_BORDER_WIDTH;
 
 interface Props {
   language: TranslatorLanguage;
@@ -40,19 +39,17 @@ export function SourceTextField({
   onFocus,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   const inputRef = useRef<TextInput>(null);
-  const [isFocused, setIsFocused] = useState(false);
 
   const length = countCodePoints(text);
   const limit = MAX_QUERY_LENGTH_BY_TOOL.translator;
   const error = length > limit ? t('lookup.failure.queryTooLong', { limit }) : null;
-  const validBorderColor = isFocused ? colors.primary : colors.surface;
+  const border = useFieldBorder(error !== null);
   useAnnouncement(error);
 
   function handleFocus(): void {
-    setIsFocused(true);
+    border.onFocus();
     onFocus();
   }
 
@@ -62,7 +59,7 @@ export function SourceTextField({
   }
 
   return (
-    <Card style={[styles.field, { borderColor: error ? colors.error : validBorderColor }]}>
+    <Card style={[styles.field, border.style]}>
       <AppTextInput
         ref={inputRef}
         aria-label={t('translator.inputLabel')}
@@ -76,7 +73,7 @@ export function SourceTextField({
         textAlignVertical="top"
         onChangeText={onChangeText}
         onFocus={handleFocus}
-        onBlur={() => setIsFocused(false)}
+        onBlur={border.onBlur}
         style={[styles.input, { maxHeight: Math.max(maxHeight, MIN_INPUT_HEIGHT) }]}
       />
       {error && (
@@ -98,7 +95,7 @@ export function SourceTextField({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 0, padding: 0, paddingTop: SPACING.sm, borderWidth: BORDER_WIDTH },
+  field: { gap: 0, padding: 0, paddingTop: SPACING.sm },
   input: {
     minHeight: MIN_INPUT_HEIGHT,
     paddingHorizontal: PADDING,
