@@ -8,6 +8,7 @@ import simplemma
 from hitzontzi.config import Settings
 from hitzontzi.lexicon.content import PartOfSpeech
 from hitzontzi.lexicon.importer.gender import restore_feminine_nouns
+from hitzontzi.lexicon.importer.gerunds import restore_gerund
 from hitzontzi.lexicon.importer.offensive_terms import is_offensive
 from hitzontzi.lexicon.importer.records import Concept, Lexeme, SourceData
 from hitzontzi.lexicon.importer.spell_check import WORD, find_misspellings
@@ -19,8 +20,8 @@ INFINITIVE_ENDINGS: dict[Language, re.Pattern[str]] = {
     "es": re.compile(r"[aeií]r(se)?\b"),
     "fr": re.compile(r"(er|[iï]r|re)\b"),
 }
-# Shorter members are symbols and abbreviations, which would hide common words: `Ni`, `OH`.
-MIN_TERM_LENGTH = 3
+# Excludes symbols, which would hide common words (`Ni`, `OH`), and `atomic number 26`.
+LEMMA = re.compile(r"[^\W\d]\D{2,}")
 # The number of a language's most frequent forms that count as function words.
 FUNCTION_WORD_COUNT = 60
 
@@ -35,6 +36,7 @@ def clean_source_data(data: SourceData, settings: Settings) -> None:
     for synset in data.synsets:
         remove_members(synset, invalid_members)
     data.pairs = restore_feminine_nouns(data.pairs, data.core_concepts + data.synsets)
+    data.pairs = [restore_gerund(pair, settings) for pair in data.pairs]
     data.sentences = [
         sentence
         for sentence in data.sentences
@@ -84,7 +86,7 @@ def find_invalid_members(
 
 
 def has_lemma_form(lexeme: Lexeme) -> bool:
-    if len(lexeme.term) < MIN_TERM_LENGTH or not lexeme.term[0].isalnum():
+    if not LEMMA.fullmatch(lexeme.term):
         return False
     if lexeme.pos is PartOfSpeech.VERB and lexeme.language in MACHINE_TRANSLATED_LANGUAGES:
         return bool(INFINITIVE_ENDINGS[lexeme.language].search(lexeme.term))

@@ -7,6 +7,8 @@ from hitzontzi.lexicon.importer.records import Lexeme
 
 # The asterisk stands for the other term: `desegin` is `des*` for `egin`.
 NEGATIONS = {"a*", "anti*", "des*", "ez*", "in*", "kontra*", "*ezin", "*gabe", "*gaitz"}
+# To give and to take: `errentan eman` and `errentan hartu` both translate to `alquilar`.
+CONVERSE_VERBS = [{"eman", "hartu"}, {"utzi", "hartu"}, {"eman", "jaso"}]
 FEMALE_WORDS = "alaba|ama|amona|andere|andre|arreba|ahizpa|emakume|emazte|eme|izeba|neska"
 MALE_WORDS = "aita|aitona|anaia|gizon|jaun|mutil|neba|osaba|seme|senar"
 FEMALE_COMPOUND = re.compile(rf"\b({FEMALE_WORDS})|(?<!s)({FEMALE_WORDS})\b")
@@ -24,6 +26,7 @@ def have_contrasting_forms(first: Lexeme, second: Lexeme) -> bool:
         or longer.replace(shorter, "*").replace("-", "") in NEGATIONS
         or {get_gender(shorter), get_gender(longer)} == {"female", "male"}
         or bool(DERIVATIONAL_SUFFIX.search(shorter)) != bool(DERIVATIONAL_SUFFIX.search(longer))
+        or {shorter.split()[-1], longer.split()[-1]} in CONVERSE_VERBS
         or (first.pos is PartOfSpeech.ADVERB and have_different_cases(shorter, longer))
     )
 

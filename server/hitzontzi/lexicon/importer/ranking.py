@@ -58,7 +58,9 @@ def is_supported(
     candidate: RankedTranslation, rank: int, best_weight: float, lexicon: MergedLexicon
 ) -> bool:
     """Apply a lenient threshold to the main translations, and a strict one to further ones."""
-    _, translation, evidence = candidate
+    headword, translation, evidence = candidate
+    if rank > 0 and is_offensive(translation) and not is_offensive(headword):
+        return False
     is_main = rank < MAIN_TRANSLATION_COUNT
     if not (is_main or evidence.is_in_dictionary or lexicon.lemmas.get_frequency(translation)):
         return False

@@ -34,11 +34,11 @@ class Basis(NamedTuple):
 
 CORE_CONCEPT = Basis(0.0, 1.0, Source.CORE_VOCABULARY)
 SYNSET_AND_TRANSLATION = Basis(0.15, 1.0, Source.BASQUE_WORDNET)
-SYNSET_ONLY = Basis(0.45, 0.7, Source.BASQUE_WORDNET)
+SYNSET_ONLY = Basis(0.4, 0.7, Source.BASQUE_WORDNET)
 # Several dictionary translations, or one that has a single meaning.
-TRANSLATIONS_ONLY = Basis(0.45, 0.8, None)
+TRANSLATIONS_ONLY = Basis(0.4, 0.8, None)
 # One dictionary translation that also has minor meanings.
-AMBIGUOUS_TRANSLATION = Basis(0.75, 0.4, None)
+AMBIGUOUS_TRANSLATION = Basis(0.7, 0.4, None)
 
 
 class Synonym(NamedTuple):
@@ -123,6 +123,9 @@ def get_sources(synonym: Synonym, graph: TranslationGraph) -> set[Source]:
 
 
 def is_excluded_pair(first: Lexeme, second: Lexeme, graph: TranslationGraph) -> bool:
+    # A name starts with a capital, and a suffix with a hyphen.
+    if not (first.term[0].islower() and second.term[0].islower()):
+        return True
     return (
         are_variants(first, second)
         or have_contrasting_forms(first, second)

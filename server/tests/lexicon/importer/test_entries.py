@@ -31,11 +31,16 @@ def test_omits_an_offensive_synset(entries):
         pytest.param("eu-es", "txakurr", id="misspelling"),
         pytest.param("es-eu", "perros", id="plural"),
         pytest.param("es-eu", "canis familiaris", id="scientific name"),
+        pytest.param("en-eu", "atomic number 29", id="number"),
         pytest.param("es-eu", "tijera", id="noun in a verb synset"),
     ],
 )
 def test_invalid_synset_member_is_not_a_headword(entries, direction, key):
     assert (direction, key) not in entries
+
+
+def test_omits_an_offensive_alternative_for_a_neutral_headword(entries):
+    assert get_sense_values(entries["eu-es", "zital"]) == [["canalla"]]
 
 
 def test_merges_senses_with_the_same_translations(entries):
@@ -52,6 +57,11 @@ def test_pivot_keeps_the_part_of_speech(entries):
 
 def test_restores_a_feminine_noun(entries):
     assert get_sense_values(entries["eu-es", "alaba"]) == [["hija"]]
+
+
+@pytest.mark.parametrize(("adverb", "expected"), [("negarrez", "llorando"), ("atzo", "ayer")])
+def test_restores_only_the_gerund_of_a_verb(entries, adverb, expected):
+    assert get_sense_values(entries["eu-es", adverb]) == [[expected]]
 
 
 def test_ranks_a_loanword_after_an_equally_supported_word(entries):

@@ -41,7 +41,11 @@ def write_file(tmp_path):
             [("egun on", "buen día")],
             id="paradigm",
         ),
-        pytest.param('<e><p><l>tzat<s n="post"/></l><r>para</r></p></e>', [], id="bound suffix"),
+        pytest.param(
+            '<e r="LR"><p><l>tzat<s n="post"/></l><r>para</r></p></e>',
+            [("-tzat", "para")],
+            id="bound suffix",
+        ),
         pytest.param('<e><re>[0-9]</re><p><l><s n="num"/></l><r/></p></e>', [], id="pattern"),
     ],
 )

@@ -59,6 +59,7 @@ def test_each_synonym_has_synonyms(synonyms):
         ("semebitxi", "alaba besoetako", "iz.", True),
         ("alaba", "seme-alaba", "iz.", True),
         ("saldu", "salarazi", "ad.", True),
+        ("errentan eman", "errentan hartu", "ad.", True),
         ("ate", "atetxo", "iz.", True),
         ("hemen", "hona", "adb.", True),
         ("albotik", "ondotik", "adb.", False),

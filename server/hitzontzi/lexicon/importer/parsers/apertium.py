@@ -9,7 +9,7 @@ from hitzontzi.lexicon.content import PartOfSpeech, Source
 from hitzontzi.lexicon.importer.records import Lexeme, TermPair
 from hitzontzi.lexicon.languages import Language
 
-# Keys are tags and paradigm names. Bound suffixes and punctuation have other tags.
+# Keys are tags and paradigm names. Subordinators are absent: no tag marks the bound ones.
 PARTS_OF_SPEECH = {
     "n": PartOfSpeech.NOUN,
     "np": PartOfSpeech.NOUN,
@@ -29,11 +29,14 @@ PARTS_OF_SPEECH = {
     "num": PartOfSpeech.NUMERAL,
     "cnjcoo": PartOfSpeech.CONJUNCTION,
     "cnjloc": PartOfSpeech.CONJUNCTION,
+    "post": PartOfSpeech.ADPOSITION,
     "spost": PartOfSpeech.ADPOSITION,
     "pr": PartOfSpeech.ADPOSITION,
     "ij": PartOfSpeech.INTERJECTION,
     "I_ITJ": PartOfSpeech.INTERJECTION,
 }
+# Basque case endings and the Basque article.
+SUFFIX_TAGS = {"post", "art"}
 # Apertium writes contractions as two words, and the transitive auxiliary as its abstract root.
 SURFACE_FORMS: dict[Language, dict[str, str]] = {
     "eu": {"edun": "izan"},
@@ -51,13 +54,19 @@ def parse_apertium(
             continue
         left_element, right_element = entry[0]
         tags = [tag.attrib["n"] for tag in (*left_element.iter("s"), *entry.iter("par"))]
+        right_tags = {tag.attrib["n"] for tag in right_element.iter("s")}
         left_term = read_term(left_element, left_language)
         right_term = read_term(right_element, right_language)
         if not (tags and tags[0] in PARTS_OF_SPEECH and left_term and right_term):
             continue
+        # An English modal verb translates to an abstract root, which is not a word.
+        if "vaux" in right_tags:
+            continue
+        if not SUFFIX_TAGS.isdisjoint(tags):
+            left_term = f"-{left_term}"
         left = Lexeme(left_language, left_term, PARTS_OF_SPEECH[tags[0]])
         right = Lexeme(right_language, right_term, left.pos)
-        is_feminine = {tag.get("n") for tag in right_element.iter("s")} & {"f", "pl"} == {"f"}
+        is_feminine = right_tags & {"f", "pl"} == {"f"}
         if entry.get("r") != "RL":
             yield TermPair(left, right, Source.APERTIUM, has_feminine_tag=is_feminine)
         if entry.get("r") != "LR":
