@@ -6,6 +6,7 @@ from typing import NamedTuple
 from rapidfuzz import fuzz
 
 from hitzontzi.lexicon.importer.merged_lexicon import MergedLexicon
+from hitzontzi.lexicon.importer.offensive_terms import is_offensive
 from hitzontzi.lexicon.importer.records import Lexeme
 from hitzontzi.lexicon.importer.translation_graph import Evidence
 from hitzontzi.lexicon.importer.variants import are_variants
