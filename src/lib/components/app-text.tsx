@@ -21,7 +21,7 @@ export function AppText({ variant = 'body', color = 'text', style, ...props }: P
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
-      style={[TEXT_STYLES[variant], { color: colors[color], flexShrink: 1 }, style]}
+      style={[TEXT_STYLES[variant], { color: colors[color], flexShrink: 1, minWidth: 0 }, style]}
       {...props}
     />
   );
