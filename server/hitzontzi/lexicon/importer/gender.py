@@ -55,7 +55,7 @@ def restore_feminine_nouns(pairs: list[TermPair], concepts: list[Concept]) -> li
         for feminine in filter(concepts_by_member.get, get_feminine_forms(lexeme)):
             is_tagged = tags_by_pair.get(frozenset((lexeme, counterpart))) == {True}
             is_marked = is_tagged or bool(BASQUE_FEMININE_NOUN.fullmatch(counterpart.term))
-            # Only Open Data Euskadi drops the gender without a trace, and it has no French.
+            # Only Open Data Euskadi has unmarked feminine nouns, and it has no French.
             if (is_marked or counterpart.language == "eu") and prefers_feminine(
                 concepts_by_member.get(counterpart, []), lexeme, feminine, is_marked=is_marked
             ):
@@ -100,10 +100,8 @@ def weaken_masculine_edges(graph: TranslationGraph) -> None:
 
 def is_feminine_counterpart(first: Lexeme, second: Lexeme, graph: TranslationGraph) -> bool:
     """Compare the best Spanish translations: `alaba` is `hija`, and `seme` is `hijo`."""
-    first_edges, second_edges = (
-        graph.get_translations(first, "es"),
-        graph.get_translations(second, "es"),
-    )
+    first_edges = graph.get_translations(first, "es")
+    second_edges = graph.get_translations(second, "es")
     if not first_edges or not second_edges:
         return False
     first_best = max(first_edges, key=lambda translation: first_edges[translation].weight)

@@ -94,6 +94,9 @@ def is_reliable(path: PivotPath, graph: TranslationGraph, concepts: ConceptIndex
     headword, pivot, translation, strength = path
     if strength < MIN_NEW_EDGE_STRENGTH:
         return False
+    # The core vocabulary lists the pairs of its own lexemes: `haien` is `su`, but not `his`.
+    if concepts.is_core_lexeme(headword) and concepts.is_core_lexeme(translation):
+        return False
     # The Spanish sources are the most complete, so a path only fills their gaps.
     is_spanish_pair = "es" in (headword.language, translation.language)
     if is_spanish_pair and graph.get_translations(headword, translation.language):

@@ -41,11 +41,8 @@ def group_translations(
             (group for group in groups if has_sense(group, item, meanings, lexicon.concepts)), None
         )
         if match is None:
-            groups.append(
-                TranslationGroup(
-                    item.headword, [item.translation], meanings[:1], item.evidence.domain
-                )
-            )
+            domain = item.evidence.domain
+            groups.append(TranslationGroup(item.headword, [item.translation], meanings[:1], domain))
         elif can_extend_group(match, groups):
             match.translations.append(item.translation)
     parts_of_speech = [group.headword.pos for group in groups]

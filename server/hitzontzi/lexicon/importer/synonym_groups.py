@@ -12,8 +12,9 @@ MIN_SCORE_SHARE = 0.35
 
 
 def create_synonym_content(ranked: list[Synonym], lexicon: MergedLexicon) -> SynonymContent:
-    """Put synonyms with the same Spanish gloss in one group. The best synonym labels it."""
+    """Put synonyms with the same gloss in one group. The best synonym labels it."""
     groups: list[SynonymGroup] = []
+    sense_weights: dict[str, float] = {}
     sources: set[Source] = set()
     for synonym in ranked:
         if any(synonym.lexeme.term in group.synonyms for group in groups):
@@ -22,11 +23,13 @@ def create_synonym_content(ranked: list[Synonym], lexicon: MergedLexicon) -> Syn
         group = next((group for group in groups if is_same_sense(group, new_group)), None)
         if group is None and len(groups) < MAX_GROUP_COUNT:
             groups.append(new_group)
+            sense_weights[synonym.lexeme.term] = get_sense_weight(synonym, lexicon)
         elif group is not None and len(group.synonyms) < MAX_SYNONYMS_PER_GROUP:
             group.synonyms.append(synonym.lexeme.term)
         else:
             continue
         sources.update(get_sources(synonym, lexicon.graph))
+    groups.sort(key=lambda group: -sense_weights[group.synonyms[0]])
     return SynonymContent(groups=groups, sources=sort_sources(sources))
 
 
@@ -61,7 +64,13 @@ def find_gloss(synonym: Synonym, language: Language, lexicon: MergedLexicon) -> 
     return glosses[0].term if glosses else None
 
 
+def get_sense_weight(synonym: Synonym, lexicon: MergedLexicon) -> float:
+    """Return the weight of the Spanish gloss for the headword, which is high for a common sense."""
+    glosses = lexicon.graph.find_shared_translations(synonym.headword, synonym.lexeme, "es")
+    return lexicon.graph.get_evidence(synonym.headword, glosses[0]).weight if glosses else 0.0
+
+
 def is_same_sense(first: SynonymGroup, second: SynonymGroup) -> bool:
-    return first.pos == second.pos and (
-        first.glosses.es == second.glosses.es or first.glosses.en == second.glosses.en is not None
-    )
+    has_same_spanish = first.glosses.es == second.glosses.es
+    has_same_english = first.glosses.en is not None and first.glosses.en == second.glosses.en
+    return first.pos == second.pos and (has_same_spanish or has_same_english)

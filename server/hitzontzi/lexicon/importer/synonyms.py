@@ -4,6 +4,7 @@ Each rule is symmetric, so every synonym has a synonym entry of its own.
 """
 
 import math
+import re
 from collections import defaultdict
 from collections.abc import Iterator
 from itertools import product
@@ -21,12 +22,15 @@ from hitzontzi.lexicon.languages import Language
 
 # French is absent, because many of its translations are inferred from these two.
 EVIDENCE_LANGUAGES: tuple[Language, ...] = ("es", "en")
+# Excludes names, suffixes (`-tzat`) and abbreviations (`jn.`).
+COMMON_TERM = re.compile(r"[a-zñ][^.]*")
 
 
 class Basis(NamedTuple):
     """What two lexemes share. The weaker the basis, the more similar they must be."""
 
     min_similarity: float
+    # A factor of the score by which the synonyms of a headword are ordered.
     reliability: float
     # None for a synonym that is derived from shared translations.
     source: Source | None
@@ -34,7 +38,7 @@ class Basis(NamedTuple):
 
 CORE_CONCEPT = Basis(0.0, 1.0, Source.CORE_VOCABULARY)
 SYNSET_AND_TRANSLATION = Basis(0.15, 1.0, Source.BASQUE_WORDNET)
-SYNSET_ONLY = Basis(0.4, 0.7, Source.BASQUE_WORDNET)
+SYNSET_ONLY = Basis(0.45, 0.7, Source.BASQUE_WORDNET)
 # Several dictionary translations, or one that has a single meaning.
 TRANSLATIONS_ONLY = Basis(0.4, 0.8, None)
 # One dictionary translation that also has minor meanings.
@@ -123,11 +127,9 @@ def get_sources(synonym: Synonym, graph: TranslationGraph) -> set[Source]:
 
 
 def is_excluded_pair(first: Lexeme, second: Lexeme, graph: TranslationGraph) -> bool:
-    # A name starts with a capital, and a suffix with a hyphen.
-    if not (first.term[0].islower() and second.term[0].islower()):
-        return True
     return (
-        are_variants(first, second)
+        not (COMMON_TERM.fullmatch(first.term) and COMMON_TERM.fullmatch(second.term))
+        or are_variants(first, second)
         or have_contrasting_forms(first, second)
         or is_offensive(first) != is_offensive(second)
         or is_feminine_counterpart(first, second, graph)

@@ -55,6 +55,10 @@ def test_pivot_keeps_the_part_of_speech(entries):
     assert get_sense_values(entries["fr-eu", "maison"]) == [["etxe"]]
 
 
+def test_pivot_adds_no_pair_of_two_core_terms(entries):
+    assert get_sense_values(entries["eu-en", "hosto"]) == [["leaf"]]
+
+
 def test_restores_a_feminine_noun(entries):
     assert get_sense_values(entries["eu-es", "alaba"]) == [["hija"]]
 

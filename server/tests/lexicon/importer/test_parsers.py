@@ -61,6 +61,7 @@ def test_apertium_entry(write_file, entry, expected_pairs):
         ("verb", "to grind, mill (corn (dried))", ["grind", "mill"]),
         ("noun", "(Northern) a mill; millstone.", ["mill", "millstone"]),
         ("postp", "[+genitive] next to", ["next to"]),
+        ("pron", "First-person plural pronoun; we", ["we"]),
         ("noun", "(vulgar) backside", []),
         ("verb", "Short form of ehotu.", []),
         ("name", "A village in Navarre, Spain", []),

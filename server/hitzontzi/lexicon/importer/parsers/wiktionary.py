@@ -57,7 +57,8 @@ DESCRIPTION = re.compile(
     r"(?i:\b(form|degree|spelling|participle|noun|singular|plural|indefinite|synonym|"
     r"abbreviation|initialism|acronym|diminutive|contraction|clipping) of\b|given name|surname)"
 )
-TERM = re.compile(r"\w[\w' -]*")
+# Excludes a part of a gloss such as `First-person singular pronoun`.
+TERM = re.compile(r"(?!.*-person )\w[\w' -]*")
 
 
 def parse_wiktionary(path: Path) -> Iterator[list[TermPair]]:
