@@ -22,8 +22,8 @@ GENDER_ENDINGS = (
     ("ey", "eina"),
     ("íncipe", "incesa"),
 )
-# Basque has no grammatical gender, but has borrowed these endings: jainkosa, lehengusina.
-BASQUE_FEMININE_NOUN = re.compile(r"\w+(sa|ina|nata|ora)")
+# Basque has no grammatical gender, but marks some nouns: jainkosa, lehengusina, txakur eme.
+BASQUE_FEMININE_NOUN = re.compile(r"\w+(sa|ina|nata|ora| eme)")
 OTHER_GENDER_FACTOR = 0.25
 
 

@@ -1,6 +1,7 @@
 """Infers translations of Basque lexemes through a third language: etxe, casa, maison."""
 
 from collections.abc import Iterator
+from functools import cache, partial
 from typing import NamedTuple
 
 from hitzontzi.lexicon.importer.concept_index import ConceptIndex
@@ -21,8 +22,8 @@ ROUTES: tuple[tuple[Language, Language, Language], ...] = (
     ("fr", "en", "eu"),
 )
 # The weight that a path of full strength adds to an edge.
-DICTIONARY_PATH_WEIGHT = 1.1
-SYNSET_PATH_WEIGHT = 0.6
+DICTIONARY_PATH_WEIGHT = 1.5
+SYNSET_PATH_WEIGHT = 0.9
 MIN_STEP_STRENGTH = 0.4
 MIN_NEW_EDGE_STRENGTH = 0.5
 
@@ -64,14 +65,14 @@ def find_best_paths(
     target_language: Language,
 ) -> Iterator[PivotPath]:
     """Yield the strongest path from each headword to each translation."""
-    second_steps = {
-        pivot: get_strengths(graph, pivot, target_language)
-        for pivot in graph.get_headwords(pivot_language, target_language)
-    }
+    get_second_steps = cache(partial(get_strengths, graph, language=target_language))
     for headword in graph.get_headwords(source_language, pivot_language):
+        # A path from a foreign lexeme only fills a gap. It would promote each rare synonym.
+        if source_language != "eu" and graph.get_translations(headword, "eu"):
+            continue
         paths: dict[Lexeme, PivotPath] = {}
         for pivot, first_strength in get_strengths(graph, headword, pivot_language):
-            for translation, second_strength in second_steps.get(pivot, ()):
+            for translation, second_strength in get_second_steps(pivot):
                 strength = first_strength * second_strength
                 if translation not in paths or strength > paths[translation].strength:
                     paths[translation] = PivotPath(headword, pivot, translation, strength)
@@ -98,8 +99,7 @@ def is_reliable(path: PivotPath, graph: TranslationGraph, concepts: ConceptIndex
     if concepts.is_core_lexeme(headword) and concepts.is_core_lexeme(translation):
         return False
     # The Spanish sources are the most complete, so a path only fills their gaps.
-    is_spanish_pair = "es" in (headword.language, translation.language)
-    if is_spanish_pair and graph.get_translations(headword, translation.language):
+    if translation.language == "es" and graph.get_translations(headword, "es"):
         return False
     # A synset can link the headword to a rare meaning of the pivot. A dictionary seldom does.
     if concepts.is_ambiguous(pivot) and not graph.get_evidence(headword, pivot).is_in_dictionary:
