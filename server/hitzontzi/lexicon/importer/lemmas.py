@@ -23,9 +23,8 @@ class LemmaIndex:
 
         self._lexemes_by_key: dict[Language, dict[str, list[Lexeme]]] = defaultdict(dict)
         for lexeme in self._attestations:
-            self._lexemes_by_key[lexeme.language].setdefault(create_key(lexeme.term), []).append(
-                lexeme
-            )
+            key = create_key(lexeme.term)
+            self._lexemes_by_key[lexeme.language].setdefault(key, []).append(lexeme)
 
         self._frequencies: dict[Lexeme, float] = defaultdict(float)
         for language, form_counts in data.form_counts.items():
