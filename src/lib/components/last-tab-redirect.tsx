@@ -1,9 +1,13 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { useAppContext } from '@/src/lib/app-context';
 
-export function LastTabRedirect(): ReactNode {
-  const { lastTab } = useAppContext().settings.getValue();
-  return <Redirect href={`/${lastTab}`} />;
+/** While the app is running, <Redirect> would stack a second tab navigator on the first. */
+export function LastTabRedirect(): null {
+  const { settings } = useAppContext();
+  useFocusEffect(
+    useCallback(() => router.dismissTo(`/${settings.getValue().lastTab}`), [settings]),
+  );
+  return null;
 }

@@ -1,0 +1,1 @@
+export { convertSystemLink as redirectSystemPath } from '@/src/lib/system-links';
