@@ -1,4 +1,5 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { type BottomTabBarButtonProps, Tabs } from 'expo-router/js-tabs';
+import omit from 'lodash/omit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppContext } from '@/src/lib/app-context';
 import { Icon, ICON_BY_TAB } from '@/src/lib/components/icon';
+import { Touchable } from '@/src/lib/components/touchable';
 import { MIN_TOUCH_SIZE, TAB_BAR_HEIGHT } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
 import { FONTS } from '@/src/lib/theme/typography';
@@ -15,6 +17,16 @@ const LABEL_FONT_SIZE = 11.5;
 const MAX_LABEL_FONT_SIZE = 15;
 // The five labels of the longest language need this many times their font size in width.
 const LABELS_WIDTH_IN_EM = 35;
+
+/** The default button has no pressed state on iOS. */
+function renderTabButton({
+  style,
+  'aria-label': label = '',
+  ...props
+}: BottomTabBarButtonProps): ReactNode {
+  const pressableProps = omit(props, 'android_ripple', 'hoverEffect', 'href', 'pressOpacity');
+  return <Touchable {...pressableProps} aria-label={label} style={[style, styles.button]} />;
+}
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +48,7 @@ export function TabNavigator(): ReactNode {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
+        tabBarButton: renderTabButton,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: [styles.label, { fontSize }],
         tabBarItemStyle: styles.item,
@@ -68,5 +81,6 @@ export function TabNavigator(): ReactNode {
 const styles = StyleSheet.create({
   // Each tab's width follows its label, so that "Encyclopedia" fits on a narrow phone.
   item: { flex: undefined, flexGrow: 1, flexBasis: 'auto', minWidth: MIN_TOUCH_SIZE },
+  button: { flexGrow: 1 },
   label: { fontFamily: FONTS.sansSemiBold, fontWeight: 'normal', marginHorizontal: -4 },
 });

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@/src/lib/theme/colors';
 
-export interface Theme {
+interface Theme {
   name: 'light' | 'dark';
   colors: Colors;
 }

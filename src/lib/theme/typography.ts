@@ -5,6 +5,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { Literata_400Regular_Italic } from '@expo-google-fonts/literata/400Regular_Italic';
 import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import type { TextStyle } from 'react-native';
 
 export const FONT_ASSETS = {
@@ -15,6 +16,8 @@ export const FONT_ASSETS = {
   Literata_400Regular,
   Literata_400Regular_Italic,
   Literata_600SemiBold,
+  // If the first icon had to load this font, the first screen would appear without its icons.
+  MaterialDesignIcons,
 };
 
 /** Each weight and style is a family: Android ignores fontWeight for fonts loaded at runtime. */
