@@ -1,3 +1,4 @@
+import { ARTICLES, ENTRIES_BY_DIRECTION } from '@/dev/fake-records';
 import { createHttpProvider } from '@/src/lib/api/http-provider';
 
 const { signal } = new AbortController();
@@ -10,7 +11,7 @@ function createProvider(body, status = 200, contentType = 'application/json') {
 }
 
 test('a query with URL syntax stays one parameter', async () => {
-  const { fetch, provider } = createProvider('{}');
+  const { fetch, provider } = createProvider(JSON.stringify(ENTRIES_BY_DIRECTION['eu-es'][0]));
 
   await provider.getDictionaryEntry('a&dir=x #+%', 'eu-es', signal);
 
@@ -20,7 +21,7 @@ test('a query with URL syntax stays one parameter', async () => {
 });
 
 test('a title with URL syntax stays one path segment', async () => {
-  const { fetch, provider } = createProvider('{}');
+  const { fetch, provider } = createProvider(JSON.stringify(ARTICLES[0]));
 
   await provider.getArticle('AC/DC?', signal);
 
@@ -50,4 +51,33 @@ test('an image is returned as a data URL', async () => {
   const dataUrl = await provider.getImageDataUrl('https://upload.wikimedia.org/a.png', signal);
 
   expect(dataUrl).toBe('data:image/png;base64,AQL/');
+});
+
+test('status 204 confirms a suggestion', async () => {
+  const { provider } = createProvider(null, 204);
+
+  await expect(provider.sendSuggestion({}, signal)).resolves.toBeUndefined();
+});
+
+describe.each([
+  ['a login page', '<h1>Log in</h1>', 'text/html'],
+  ['an empty body', '', 'text/html'],
+  ['unrelated JSON', '{"captive": true}', 'application/json'],
+])('status 200 with %s', (_description, body, contentType) => {
+  test.each([
+    ['getDictionaryEntry', ['etxe', 'eu-es']],
+    ['getSynonyms', ['polit']],
+    ['getCompletions', [{ tool: 'synonyms', q: 'po' }]],
+    ['translateText', [{}]],
+    ['checkSpelling', [{}]],
+    ['searchArticleTitles', ['Do']],
+    ['getArticle', ['Donostia']],
+    ['getImageDataUrl', ['https://upload.wikimedia.org/a.png']],
+    ['sendSuggestion', [{}]],
+    ['uploadScreenshot', ['id', Uint8Array.of(1)]],
+  ])('rejects %s', async (method, parameters) => {
+    const { provider } = createProvider(body, 200, contentType);
+
+    await expect(provider[method](...parameters, signal)).rejects.toBeDefined();
+  });
 });

@@ -12,6 +12,9 @@ export async function runWithTimeout<T>(
   request: (signal: AbortSignal) => Promise<T>,
   { timeoutMs = REQUEST_TIMEOUT_MS, cancellationSignal }: Options = {},
 ): Promise<T> {
+  if (cancellationSignal?.aborted) {
+    throw new Error('cancellationSignal was aborted before the request started.');
+  }
   const controller = new AbortController();
   cancellationSignal?.addEventListener('abort', () => controller.abort());
 
