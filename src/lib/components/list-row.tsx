@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/lib/components/app-text';
 import { Icon, type IconName } from '@/src/lib/components/icon';
 import { Touchable, type TouchableProps } from '@/src/lib/components/touchable';
+import { WrappingRow } from '@/src/lib/components/wrapping-row';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
 
 interface ContentProps {
   title: ReactNode;
   description?: string;
   icon?: IconName;
+  /** Text at the end of the row. It moves below the title if the row is too narrow. */
+  detail?: ReactNode;
   trailing?: ReactNode;
   maxTitleLines?: number;
 }
@@ -19,20 +22,21 @@ export function ListRowContent({
   title,
   description,
   icon,
+  detail,
   trailing,
   maxTitleLines,
 }: ContentProps): ReactNode {
   return (
     <View style={styles.row}>
       {icon && <Icon name={icon} />}
-      <View style={styles.text}>
+      <WrappingRow trailing={detail} style={styles.text}>
         <AppText numberOfLines={maxTitleLines}>{title}</AppText>
         {description !== undefined && (
           <AppText variant="caption" color="textMuted">
             {description}
           </AppText>
         )}
-      </View>
+      </WrappingRow>
       {trailing}
     </View>
   );
@@ -42,13 +46,14 @@ export function ListRow({
   title,
   description,
   icon,
+  detail,
   trailing,
   maxTitleLines,
   ...touchableProps
 }: ContentProps & Partial<TouchableProps> & { title: string }): ReactNode {
   return (
     <Touchable aria-label={description ? `${title}, ${description}` : title} {...touchableProps}>
-      <ListRowContent {...{ title, description, icon, trailing, maxTitleLines }} />
+      <ListRowContent {...{ title, description, icon, detail, trailing, maxTitleLines }} />
     </Touchable>
   );
 }

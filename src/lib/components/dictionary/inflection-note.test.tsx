@@ -20,7 +20,7 @@ function renderNote(form, headword, morphemeLists, language = 'en') {
 test('splits a form into its headword and its suffix', () => {
   renderNote('etxeetatik', 'etxe', [[ABLATIVE_PLURAL]]);
 
-  expect(screen.getByText('etxeetatik = etxe + -etatik')).toBeOnTheScreen();
+  expect(screen.getByText('etxeetatik = etxe + \u2011etatik')).toBeOnTheScreen();
 });
 
 test.each([
@@ -47,17 +47,17 @@ test('lists each reading of an ambiguous suffix, and an unambiguous one once', (
     [genitive, ERGATIVE_SINGULAR],
   ]);
 
-  expect(screen.getByText('mendikoak = mendi + -ko + -ak')).toBeOnTheScreen();
+  expect(screen.getByText('mendikoak = mendi + \u2011ko + \u2011ak')).toBeOnTheScreen();
   expect(screen.getAllByText(/genitive of place/)).toHaveLength(1);
-  expect(screen.getByText(/^-ak .* absolutive \(nor\) or .* ergative/)).toBeOnTheScreen();
+  expect(screen.getByText(/^\u2011ak .* absolutive \(nor\) or .* ergative/)).toBeOnTheScreen();
 });
 
 test('shows an equation for each way to split the form', () => {
   const indefinite = { affix: '-k', feature: 'ergative', number: 'indefinite' };
   renderNote('neskak', 'neska', [[ABSOLUTIVE_PLURAL], [indefinite]]);
 
-  expect(screen.getByText('neskak = neska + -ak')).toBeOnTheScreen();
-  expect(screen.getByText('neskak = neska + -k')).toBeOnTheScreen();
+  expect(screen.getByText('neskak = neska + \u2011ak')).toBeOnTheScreen();
+  expect(screen.getByText('neskak = neska + \u2011k')).toBeOnTheScreen();
 });
 
 test('names the tense and the persons of a finite verb', () => {
@@ -89,7 +89,7 @@ test('puts a prefix before the finite verb and a suffix after it', () => {
     ],
   ]);
 
-  expect(screen.getByText('badagoela = ba- + dago + -ela')).toBeOnTheScreen();
+  expect(screen.getByText('badagoela = ba- + dago + \u2011ela')).toBeOnTheScreen();
 });
 
 test.each([

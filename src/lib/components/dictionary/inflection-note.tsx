@@ -32,6 +32,11 @@ function getSpelling(morpheme: Morpheme | undefined): string {
   return morpheme?.affix ?? morpheme?.form ?? '';
 }
 
+/** Gives a suffix a non-breaking hyphen, which stays on the same line as its letters. */
+function formatSpelling(spelling: string): string {
+  return spelling.replace(/^-/, '\u2011');
+}
+
 /** Returns, for example, "“from the …”, plural · ablative (nondik)", and a line for each person. */
 function explainMorpheme(t: TFunction, { feature, number, agreement }: Morpheme): string {
   const meaning = t(`grammar.features.${feature}.meaning`, { context: number ?? undefined });
@@ -78,7 +83,7 @@ function FormEquation({ form, headword, segments }: SegmentationProps): ReactNod
         : [...prefixes, stem, ...suffixes].map((part, index) => (
             <Fragment key={index}>
               {index === 0 ? ' = ' : ' + '}
-              <AppText variant={part === stem ? 'body' : 'label'}>{part}</AppText>
+              <AppText variant={part === stem ? 'body' : 'label'}>{formatSpelling(part)}</AppText>
             </Fragment>
           ))}
     </AppText>
@@ -94,7 +99,9 @@ function Segmentation(props: SegmentationProps): ReactNode {
       <FormEquation {...props} />
       {segments.map(({ spelling, explanations }, index) => (
         <AppText key={index} variant="caption" color="textMuted">
-          {segments.length > 1 && <AppText variant="captionLabel">{`${spelling}  `}</AppText>}
+          {segments.length > 1 && (
+            <AppText variant="captionLabel">{`${formatSpelling(spelling)}  `}</AppText>
+          )}
           {explanations.join(`\n${t('grammar.or')} `)}
         </AppText>
       ))}

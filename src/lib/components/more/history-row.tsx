@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import compact from 'lodash/compact';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/src/lib/components/app-text';
@@ -32,6 +32,7 @@ interface Props {
 export function HistoryRow({ entry, onDelete }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const [isSwiping, setIsSwiping] = useState(false);
   const { tool, direction, queryDisplay, queryNormalized } = entry;
   const directionName = direction && formatDirection(t, direction);
@@ -40,6 +41,8 @@ export function HistoryRow({ entry, onDelete }: Props): ReactNode {
 
   return (
     <Swipeable
+      // The row never claims a swipe to the right, which is the back gesture of iOS.
+      dragOffsetFromLeftEdge={width}
       rightThreshold={DELETE_DISTANCE}
       renderRightActions={() => <DeleteIndicator />}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
@@ -54,7 +57,7 @@ export function HistoryRow({ entry, onDelete }: Props): ReactNode {
         title={queryDisplay}
         maxTitleLines={2}
         description={description}
-        trailing={
+        detail={
           <AppText variant="caption" color="textMuted">
             {time}
           </AppText>

@@ -7,6 +7,7 @@ import { Button } from '@/src/lib/components/button';
 import { Icon, type IconName } from '@/src/lib/components/icon';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { Touchable } from '@/src/lib/components/touchable';
+import { WrappingRow } from '@/src/lib/components/wrapping-row';
 import type { SuggestionMessage } from '@/src/lib/suggestions/message';
 import type { ColorName } from '@/src/lib/theme/colors';
 import { SPACING } from '@/src/lib/theme/dimensions';
@@ -17,9 +18,6 @@ const APPEARANCE_BY_STATUS = {
   sent: { icon: 'check-circle-outline', color: 'primary' },
   failed: { icon: 'alert-circle-outline', color: 'error' },
 } satisfies Record<SuggestionMessage['status'], { icon: IconName; color: ColorName }>;
-
-/** With less room for the text, Resend wraps below it. */
-const MIN_TEXT_WIDTH = 160;
 
 interface Props {
   message: SuggestionMessage;
@@ -36,7 +34,14 @@ export function MessageRow({ message, statusText, onResend, onDelete }: Props): 
   return (
     <View style={styles.row}>
       <Icon name={icon} color={color} />
-      <View style={styles.content}>
+      <WrappingRow
+        style={styles.content}
+        trailing={
+          message.status === 'failed' && (
+            <Button variant="text" label={t('suggestions.resend')} onPress={onResend} />
+          )
+        }
+      >
         <Touchable
           aria-label={`${message.body}, ${statusText}`}
           aria-expanded={isExpanded}
@@ -48,10 +53,7 @@ export function MessageRow({ message, statusText, onResend, onDelete }: Props): 
             {statusText}
           </AppText>
         </Touchable>
-        {message.status === 'failed' && (
-          <Button variant="text" label={t('suggestions.resend')} onPress={onResend} />
-        )}
-      </View>
+      </WrappingRow>
       <IconButton
         icon="trash-can-outline"
         label={t('suggestions.deleteMessage')}
@@ -68,17 +70,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    marginLeft: SPACING.sm,
-  },
-  text: {
-    flexGrow: 1,
-    flexBasis: MIN_TEXT_WIDTH,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 10,
-  },
+  content: { flex: 1, marginLeft: SPACING.sm },
+  text: { paddingHorizontal: SPACING.sm, paddingVertical: 10 },
 });

@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { TranslationPayload } from '@/src/lib/api/types';
 import { AppText } from '@/src/lib/components/app-text';
@@ -31,8 +30,8 @@ export const GlossaryList = memo(function GlossaryList({ glossary, direction }: 
             aria-label={t('translator.glossaryItem', { word, headword, translation })}
             title={word}
             description={headword.toLowerCase() === word.toLowerCase() ? undefined : headword}
-            trailing={
-              <AppText variant="label" color="primary" style={styles.translation}>
+            detail={
+              <AppText variant="label" color="primary">
                 {translation}
               </AppText>
             }
@@ -42,8 +41,4 @@ export const GlossaryList = memo(function GlossaryList({ glossary, direction }: 
       </ListCard>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  translation: { maxWidth: '50%', textAlign: 'right' },
 });

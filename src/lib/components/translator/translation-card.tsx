@@ -9,6 +9,7 @@ import { Button } from '@/src/lib/components/button';
 import { Card } from '@/src/lib/components/card';
 import { CachedBadge } from '@/src/lib/components/lookup/cached-badge';
 import { SourceCredit } from '@/src/lib/components/lookup/source-credit';
+import { WrappingRow } from '@/src/lib/components/wrapping-row';
 import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
 import { SPACING } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
@@ -62,17 +63,19 @@ export function TranslationCard({ payload, isCached, isStale, misspelledWords }:
       <AppText selectable color={isStale ? 'textMuted' : 'text'} style={styles.translation}>
         {payload.target.split(CAPTURED_WORD).map(renderToken)}
       </AppText>
-      <View style={styles.footer}>
-        <View style={styles.sources}>
-          <SourceCredit sources={payload.sources} />
-        </View>
-        <Button
-          variant="text"
-          icon="content-copy"
-          label={t('translator.copy')}
-          onPress={() => void copyTranslation()}
-        />
-      </View>
+      <WrappingRow
+        style={styles.footer}
+        trailing={
+          <Button
+            variant="text"
+            icon="content-copy"
+            label={t('translator.copy')}
+            onPress={() => void copyTranslation()}
+          />
+        }
+      >
+        <SourceCredit sources={payload.sources} />
+      </WrappingRow>
     </Card>
   );
 }
@@ -88,6 +91,5 @@ const styles = StyleSheet.create({
   },
   translation: { fontSize: 19, lineHeight: 28 },
   misspelling: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginRight: -SPACING.sm },
-  sources: { flex: 1 },
+  footer: { justifyContent: 'flex-end', marginRight: -SPACING.sm },
 });
