@@ -59,6 +59,18 @@ test.each(['/dictionary', '/translator', '/synonyms', '/encyclopedia'])(
   },
 );
 
+test('the microphone button returns after the recognizer was temporarily unavailable', async () => {
+  const services = createTestServices();
+  services.speech.mode = 'recognizerUnavailable';
+  await renderApp({ services });
+  await pressControl('More');
+  services.speech.mode = 'ok';
+
+  await pressControl('Dictionary');
+
+  expect(screen.getByLabelText('Voice input')).toBeOnTheScreen();
+});
+
 test('"Open settings" opens the system settings', async () => {
   const speech = await startVoiceInput('permissionDenied');
   const openPermissionSettings = jest.spyOn(speech, 'openPermissionSettings');

@@ -1,4 +1,5 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import { deviceSpeech } from '@/src/lib/speech/device-speech';
 
@@ -16,6 +17,7 @@ jest.mock('expo-speech-recognition', () => {
       start: jest.fn(),
       stop: jest.fn(),
       abort: jest.fn(),
+      setAudioSessionActiveIOS: jest.fn(),
       isRecognitionAvailable: jest.fn(),
       requestPermissionsAsync: jest.fn(),
     },
@@ -33,6 +35,7 @@ beforeEach(() => {
 
 afterEach(() => {
   recognition.cancelListening();
+  recognizer.emit('end');
 });
 
 function emitResult(transcript, isFinal = false) {
@@ -137,6 +140,17 @@ test('cancelling aborts the recognizer and submits nothing', () => {
   expect(recognizer.abort).toHaveBeenCalledTimes(1);
   expect(listener.onComplete).not.toHaveBeenCalled();
 });
+
+test.each(['stopListening', 'cancelListening'])(
+  'after %s, only iOS deactivates the audio session',
+  (method) => {
+    recognition[method]();
+    recognizer.emit('end');
+
+    const expected = Platform.OS === 'ios' ? [[false, { notifyOthersOnDeactivation: true }]] : [];
+    expect(recognizer.setAudioSessionActiveIOS.mock.calls).toEqual(expected);
+  },
+);
 
 test('cancelling a finished recognition does not abort the next one', () => {
   recognizer.emit('end');

@@ -1,6 +1,7 @@
 import { openSettings } from 'expo-linking';
 // This import requires a native module that Expo Go lacks: only production services import it.
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import type {
   Recognition,
@@ -27,6 +28,18 @@ function convertErrorCode(code: string): SpeechError {
     default:
       return 'interrupted';
   }
+}
+
+/** The library leaves its audio session active, which keeps the audio of other apps paused. */
+function deactivateAudioSessionOnEnd(): void {
+  const subscription = recognizer.addListener('end', () => {
+    subscription.remove();
+    try {
+      recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+    } catch {
+      // iOS refuses while the session is busy. The next recognition deactivates it.
+    }
+  });
 }
 
 function startRecognition(locale: SpeechLocale, listener: RecognitionListener): Recognition {
@@ -56,6 +69,9 @@ function startRecognition(locale: SpeechLocale, listener: RecognitionListener): 
     recognizer.addListener('error', ({ error }) => finishRecognition(convertErrorCode(error))),
     recognizer.addListener('end', () => finishRecognition('noSpeech')),
   ];
+  if (Platform.OS === 'ios') {
+    deactivateAudioSessionOnEnd();
+  }
   recognizer.start({ lang: locale, interimResults: true, maxAlternatives: 1 });
 
   return {

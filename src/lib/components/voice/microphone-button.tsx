@@ -1,4 +1,5 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppContext } from '@/src/lib/app-context';
@@ -15,8 +16,11 @@ interface Props {
 export function MicrophoneButton({ language, onComplete }: Props): ReactNode {
   const { t } = useTranslation();
   const { speech } = useAppContext();
-  const isAvailable = useMemo(() => speech.isAvailable(), [speech]);
+  const [isAvailable, setIsAvailable] = useState(() => speech.isAvailable());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  // On iOS, the recognizer can be unavailable only temporarily, and a tab is never unmounted.
+  useFocusEffect(useCallback(() => setIsAvailable(speech.isAvailable()), [speech]));
 
   function handleComplete(transcript: string): void {
     setIsSheetOpen(false);
