@@ -74,6 +74,8 @@ export function Sheet({
         >
           <BottomSheetScrollView>
             <View
+              // A flattened view would not receive VoiceOver's escape gesture.
+              collapsable={false}
               onAccessibilityEscape={onClose}
               style={{ paddingBottom: insets.bottom + SPACING.md }}
             >
