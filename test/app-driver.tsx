@@ -7,7 +7,7 @@ import { DeviceEventEmitter, Dimensions, RefreshControl } from 'react-native';
 import { AppProviders } from '@/src/lib/components/app-providers';
 import { createTestServices, type TestServices } from '@/test/test-services';
 
-export const PHONE_PORTRAIT = { width: 390, height: 844 };
+const PHONE_PORTRAIT = { width: 390, height: 844 };
 export const TABLET_PORTRAIT = { width: 820, height: 1180 };
 export const TABLET_LANDSCAPE = { width: 1180, height: 820 };
 

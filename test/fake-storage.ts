@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '@/src/lib/storage/key-value-storage';
 
 export const ANDROID_DEFAULT_DATABASE_BYTES = 6 * 1024 * 1024;
 /** What plugins/with-async-storage-size.js configures. */
-export const CONFIGURED_DATABASE_BYTES = 160 * 1024 * 1024;
+const CONFIGURED_DATABASE_BYTES = 160 * 1024 * 1024;
 const MAX_READABLE_VALUE_BYTES = 2_000_000;
 
 function countItemBytes(key: string, value: string | undefined) {

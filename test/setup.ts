@@ -14,3 +14,20 @@ jest.mock('expo-crypto', () => {
 jest.mock('react-native-safe-area-context', () => {
   return jest.requireActual('react-native-safe-area-context/jest/mock').default;
 });
+
+function ignoreConsoleMessage(method, prefix) {
+  const printMessage = console[method];
+  console[method] = (...values) => {
+    if (!String(values[0]).startsWith(prefix)) {
+      printMessage(...values);
+    }
+  };
+}
+
+// The test renderer has no native view for the bottom sheet's scroll view.
+ignoreConsoleMessage('warn', "Couldn't find the scrollable node handle id!");
+// Jest loads the compiled Swipeable, in which Babel does not detect the gesture callbacks.
+ignoreConsoleMessage(
+  'error',
+  '[react-native-gesture-handler] Some of the callbacks in the gesture are worklets',
+);

@@ -14,7 +14,7 @@ export interface CellContent {
   columnSpan: number;
 }
 
-export interface TableLayout {
+interface TableLayout {
   width: number;
   /** Indexed by row, then by cell. */
   cellWidths: number[][];

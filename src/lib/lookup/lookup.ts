@@ -49,7 +49,7 @@ export type UnsuccessfulResult =
 export type LookupResult<TPayload> =
   { status: 'found'; payload: TPayload; isCached: boolean } | UnsuccessfulResult;
 
-export interface LookupOptions {
+interface LookupOptions {
   /** Fetches the result even if it is cached. */
   isRefresh?: boolean;
   /** Once aborted, the lookup no longer writes to the history. */

@@ -32,7 +32,7 @@ export const cachedResultSchema = lookupKeySchema.extend({
 });
 type CachedResult = z.infer<typeof cachedResultSchema>;
 
-export interface EncodedEntry {
+interface EncodedEntry {
   metadata: CacheMetadata;
   items: [string, string][];
 }

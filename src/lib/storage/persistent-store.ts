@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@/src/lib/storage/key-value-storage';
 import { parseJson } from '@/src/lib/storage/parse-json';
 import { SerialQueue } from '@/src/lib/storage/serial-queue';
 
-export interface StorageFormat<T> {
+interface StorageFormat<T> {
   key: string;
   version: number;
   schema: ZodType<T>;

@@ -5,7 +5,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 const MAX_PIXEL_COUNT = 3_000_000;
 const JPEG_QUALITY = 0.8;
 
-export interface PickedImage extends ImageResult {
+interface PickedImage extends ImageResult {
   /** The file that the picker returned, before conversion. */
   sourceUri: string;
 }

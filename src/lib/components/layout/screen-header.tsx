@@ -6,7 +6,7 @@ import { AppText } from '@/src/lib/components/app-text';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
 
-export interface ScreenHeaderProps {
+interface ScreenHeaderProps {
   title: string;
   /** If given, the header has a Back button. */
   onBack?: () => void;
