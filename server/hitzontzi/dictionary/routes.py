@@ -21,12 +21,14 @@ def get_dictionary_entry(query_data: DictionaryQuery) -> DictionaryEntry:
     if not matches:
         raise ApiError(404, describe_miss(query_data.dir, query_data.q))
     best_match, *alternatives = matches
-    return DictionaryEntry(
+    entry = DictionaryEntry(
         headword=best_match.headword,
         inflection=best_match.inflection,
         alternative_headwords=[match.headword for match in alternatives],
         **best_match.content,
     )
+    entry.senses = best_match.sort_senses(entry.senses)
+    return entry
 
 
 @blueprint.get("/suggest")

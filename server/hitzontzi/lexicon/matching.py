@@ -7,9 +7,15 @@ from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
 from typing import Any, NamedTuple
 
-from hitzontzi.lexicon.content import PartOfSpeech
+from hitzontzi.lexicon.content import PartOfSpeech, Sense
 from hitzontzi.lexicon.inflection import Analysis, Inflection, Morpheme
-from hitzontzi.lexicon.lemmatizer.candidate import FALLBACK_COST, Candidate, StemClass
+from hitzontzi.lexicon.lemmatizer.candidate import (
+    ALL_STEM_CLASSES,
+    FALLBACK_COST,
+    Candidate,
+    StemClass,
+    get_stem_class,
+)
 from hitzontzi.lexicon.normalization import remove_diacritics
 
 # Per million words; keeps the logarithm finite for a headword that the frequency list lacks.
@@ -38,6 +44,7 @@ class Reading(NamedTuple):
     row: LexiconRow
     morphemes: tuple[Morpheme, ...]
     cost: float
+    stem_classes: frozenset[StemClass] = ALL_STEM_CLASSES
 
 
 @dataclass(frozen=True)
@@ -76,6 +83,11 @@ class EntryMatch:
             return None
         return Inflection(form=self.form, analyses=select_analyses(self.readings))
 
+    def sort_senses(self, senses: list[Sense]) -> list[Sense]:
+        """Move the parts of speech that can have `form` to the front: watched is the verb watch."""
+        stem_classes = {item for reading in self.readings for item in reading.stem_classes}
+        return sorted(senses, key=lambda sense: get_stem_class(sense.pos) not in stem_classes)
+
 
 def select_analyses(readings: list[Reading]) -> list[Analysis]:
     """List the distinct likely analyses among `readings`, which are sorted by cost."""
@@ -107,7 +119,7 @@ def get_readings(candidate: Candidate, row: LexiconRow) -> Iterator[Reading]:
         # Most sources label a name as a common noun.
         implied_parts = [PartOfSpeech.PROPER_NOUN] if row.headword[0].isupper() else []
         if candidate.accepts_parts_of_speech([*row.parts_of_speech, *implied_parts]):
-            yield Reading(row, candidate.morphemes, candidate.cost)
+            yield Reading(row, candidate.morphemes, candidate.cost, candidate.stem_classes)
     elif candidate.cost == 0 or (row.is_finite_verb and can_be_imported_form(candidate)):
         cost = candidate.cost + FALLBACK_COST
         yield Reading(row, (), cost)

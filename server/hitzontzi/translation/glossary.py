@@ -2,6 +2,7 @@
 
 from hitzontzi.lexicon.content import DictionaryContent
 from hitzontzi.lexicon.languages import Direction
+from hitzontzi.lexicon.matching import EntryMatch
 from hitzontzi.lexicon.queries import find_entries
 from hitzontzi.segmentation.words import find_words
 from hitzontzi.translation.schemas import GlossaryItem
@@ -21,11 +22,12 @@ def create_glossary(text: str, direction: Direction) -> list[GlossaryItem]:
     terms = [term for key, term in first_occurrences.items() if key not in omitted_words]
     matches = find_entries(direction, terms)
     return [
-        GlossaryItem(
-            word=term,
-            headword=match.headword,
-            translation=DictionaryContent.model_validate(match.content).senses[0].translations[0],
-        )
+        GlossaryItem(word=term, headword=match.headword, translation=get_first_translation(match))
         for term in terms
         if (match := matches.get(term))
     ]
+
+
+def get_first_translation(match: EntryMatch) -> str:
+    senses = DictionaryContent.model_validate(match.content).senses
+    return match.sort_senses(senses)[0].translations[0]

@@ -58,6 +58,7 @@ def format_morpheme(morpheme):
         ("jatea", "jan", "ad.", "-te verbal_noun + -a absolutive singular"),
         ("etor", "etorri", "ad.", "etor verb_root"),
         ("nator", "etorri", "ad.", "nator present"),
+        ("esadazu", "esan", "ad.", "esadazu imperative"),
         ("zen", "izan", "ad.", "zen past"),
         ("dagoela", "egon", "ad.", "dago present + -ela completive"),
         ("dela", "izan", "ad.", "da present + -ela completive"),

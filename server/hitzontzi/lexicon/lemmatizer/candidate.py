@@ -54,6 +54,10 @@ STEM_CLASS_BY_PART_OF_SPEECH: dict[str, StemClass] = {
 }
 
 
+def get_stem_class(part_of_speech: str) -> StemClass:
+    return STEM_CLASS_BY_PART_OF_SPEECH.get(part_of_speech, StemClass.INVARIABLE)
+
+
 class Candidate(NamedTuple):
     key: str
     # The reading applies only to a headword of one of these classes.
@@ -70,10 +74,7 @@ class Candidate(NamedTuple):
         return Candidate(stem, stem_classes, (morpheme, *self.morphemes), self.cost + cost)
 
     def accepts_parts_of_speech(self, parts_of_speech: list[str]) -> bool:
-        return any(
-            STEM_CLASS_BY_PART_OF_SPEECH.get(part, StemClass.INVARIABLE) in self.stem_classes
-            for part in parts_of_speech
-        )
+        return any(get_stem_class(part) in self.stem_classes for part in parts_of_speech)
 
 
 class IrregularForm(NamedTuple):

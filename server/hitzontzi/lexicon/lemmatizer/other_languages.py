@@ -1,13 +1,10 @@
-"""Lemmatizes Spanish, French and English forms with simplemma."""
+"""Lemmatizes Spanish, French and English forms with simplemma and a table of endings."""
 
 import re
 from collections.abc import Iterator
+from itertools import chain
 
-from simplemma.strategies import (
-    CliticDecompositionStrategy,
-    DictionaryLookupStrategy,
-    StreamDictionaryFactory,
-)
+from simplemma.strategies import DictionaryLookupStrategy, StreamDictionaryFactory
 
 from hitzontzi.lexicon.languages import Language
 from hitzontzi.lexicon.lemmatizer.candidate import (
@@ -15,45 +12,26 @@ from hitzontzi.lexicon.lemmatizer.candidate import (
     COMMON_COST,
     DETERMINERS,
     FALLBACK_COST,
-    NOMINALS,
     VERBS,
     Candidate,
     StemClass,
 )
+from hitzontzi.lexicon.lemmatizer.endings import RuleCondition, apply_ending_rules
 from hitzontzi.lexicon.normalization import create_key, remove_diacritics
 
 # simplemma's other strategies guess, and would present a misspelling as an inflected form.
 # StreamDictionaryFactory needs a ninth of the default factory's memory.
 DICTIONARY_LOOKUP = DictionaryLookupStrategy(StreamDictionaryFactory())
-CLITIC_REMOVAL = CliticDecompositionStrategy(DICTIONARY_LOOKUP)
-# Shorter forms are irregular: was is not the plural of wa.
-MIN_RULE_WORD_LENGTH = 4
-
-# simplemma stores one lemma per form (leaves: leave). These regular endings add the others (leaf).
-# Each rule has the pattern of an ending, its replacement and the classes of the lemma.
-ENDING_RULES: dict[Language, list[tuple[str, str, frozenset[StemClass]]]] = {
-    "es": [
-        ("(?<=[aeo])s", "", NOMINALS),
-        ("iones", "ión", NOMINALS),
-        ("(?<=[aei]r)(se|os)", "", VERBS),
-        ("(ad[oa]s?|o|as?)", "ar", VERBS),
-        ("(ísim|it)os?", "o", NOMINALS),
-        ("(ísim)?as?", "o", frozenset({StemClass.ADJECTIVE})),
-        ("itas?", "a", NOMINALS),
-    ],
-    "fr": [
-        ("s", "", NOMINALS),
-        ("(ée?|e)s?", "er", VERBS),
-        ("è(.)es?", r"e\1er", VERBS),
-        ("ie?s?", "ir", VERBS),
-    ],
-    "en": [("s", "", NOMINALS), ("ves", "f", NOMINALS)],
-}
+# The shorter pattern keeps the ending of hagámos-lo.
+SPANISH_CLITICS = (re.compile("l[aeo]s?$"), re.compile("(me|te|se|n?os)(l[aeo]s?)?$"))
+SPANISH_STEM_DIPHTHONG = re.compile("[iu]e(?=[^aeiou]+(o|[ae][ns]?)$)")
+VOWEL_BY_DIPHTHONG = {"ie": "e", "ue": "o"}
+ACUTE_ACCENT_REMOVAL = str.maketrans("áéíóú", "aeiou")
 
 
 def load_lemma_dictionaries() -> None:
     """Load simplemma's data, which it otherwise does on the first lookup in each language."""
-    for language in ENDING_RULES:
+    for language in ("es", "fr", "en"):
         DICTIONARY_LOOKUP.get_lemma("a", language)
 
 
@@ -63,25 +41,44 @@ def get_other_language_candidates(key: str, language: Language) -> Iterator[Cand
     words = key.split()
     for index, word in enumerate(words):
         if index in (0, len(words) - 1):
-            for candidate in lemmatize_word(word, language):
+            verb_candidates = find_spanish_verbs(word) if language == "es" else ()
+            for candidate in chain(lemmatize_word(word, language), verb_candidates):
                 lemma_words = [*words[:index], candidate.key, *words[index + 1 :]]
                 yield candidate._replace(key=" ".join(lemma_words))
 
 
 def lemmatize_word(word: str, language: Language) -> Iterator[Candidate]:
-    lemma = create_key(
-        DICTIONARY_LOOKUP.get_lemma(word, language)
-        or CLITIC_REMOVAL.get_lemma(word, language)
-        or word
-    )
+    lemma = create_key(DICTIONARY_LOOKUP.get_lemma(word, language) or word)
     # A lemma that differs only in its accents corrects a misspelling, not an inflection.
     is_inflected = remove_diacritics(lemma) != remove_diacritics(word)
+    rule_costs = {
+        RuleCondition.ALWAYS: COMMON_COST,
+        RuleCondition.INFLECTED: COMMON_COST if is_inflected else FALLBACK_COST,
+        RuleCondition.FALLBACK: FALLBACK_COST,
+    }
+    # simplemma has no parts of speech, but a rule for the same lemma does: watched is a verb.
+    lemma_classes: frozenset[StemClass] = frozenset()
+    for rule_lemma, rule in apply_ending_rules(word, language):
+        yield Candidate(rule_lemma, rule.stem_classes, cost=rule_costs[rule.condition])
+        if rule_lemma == lemma:
+            lemma_classes |= rule.stem_classes
     if is_inflected:
-        yield Candidate(lemma, ALL_STEM_CLASSES - DETERMINERS, cost=COMMON_COST)
+        yield Candidate(lemma, (lemma_classes or ALL_STEM_CLASSES) - DETERMINERS, cost=COMMON_COST)
         # simplemma gives all persons of a pronoun one lemma (mon: son).
         yield Candidate(lemma, DETERMINERS, cost=FALLBACK_COST)
-    rule_cost = COMMON_COST if is_inflected else FALLBACK_COST
-    for ending, replacement, stem_classes in ENDING_RULES[language]:
-        stem = re.sub(f"{ending}$", replacement, word)
-        if stem != word and len(word) >= MIN_RULE_WORD_LENGTH:
-            yield Candidate(stem, stem_classes, cost=rule_cost)
+
+
+def find_spanish_verbs(word: str) -> Iterator[Candidate]:
+    """Undo attached pronouns, their accent and a stressed stem: cuéntame, cuenta, conta, contar."""
+    forms = [pattern.sub("", word) for pattern in SPANISH_CLITICS if pattern.search(word, pos=2)]
+    forms += [form.translate(ACUTE_ACCENT_REMOVAL) for form in forms]
+    forms += [restore_stem_vowel(form) for form in (word, *forms)]
+    for form in dict.fromkeys(form for form in forms if form != word):
+        yield Candidate(form, VERBS, cost=COMMON_COST)
+        for candidate in lemmatize_word(form, "es"):
+            if StemClass.VERB in candidate.stem_classes:
+                yield Candidate(candidate.key, VERBS, cost=candidate.cost + FALLBACK_COST)
+
+
+def restore_stem_vowel(form: str) -> str:
+    return SPANISH_STEM_DIPHTHONG.sub(lambda match: VOWEL_BY_DIPHTHONG[match[0]], form)
