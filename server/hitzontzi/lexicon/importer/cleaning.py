@@ -22,6 +22,8 @@ INFINITIVE_ENDINGS: dict[Language, re.Pattern[str]] = {
 }
 # Excludes symbols, which would hide common words (`Ni`, `OH`), and `atomic number 26`.
 LEMMA = re.compile(r"[^\W\d]\D{2,}")
+# Includes the doubled r of `piperra`, and the genitive ending.
+BASQUE_ARTICLE = re.compile(r"((?<=r)r)?a(ren)?$")
 # The number of a language's most frequent forms that count as function words.
 FUNCTION_WORD_COUNT = 60
 
@@ -75,6 +77,8 @@ def find_invalid_members(
         language, term, _ = member
         if (language, term) in function_words or not has_lemma_form(member):
             return False
+        if hides_dictionary_word(member, dictionary_lexemes):
+            return False
         if language == "fr":
             # simplemma's word list is much smaller than a Hunspell dictionary.
             return member in verified_members or all(
@@ -91,6 +95,14 @@ def has_lemma_form(lexeme: Lexeme) -> bool:
     if lexeme.pos is PartOfSpeech.VERB and lexeme.language in MACHINE_TRANSLATED_LANGUAGES:
         return bool(INFINITIVE_ENDINGS[lexeme.language].search(lexeme.term))
     return True
+
+
+def hides_dictionary_word(member: Lexeme, dictionary_lexemes: set[Lexeme]) -> bool:
+    """Detect a dictionary's word in capitals (`OHE`, UFO) or with the Basque article (`loa`)."""
+    if member.term.isupper():
+        return member._replace(term=member.term.lower()) in dictionary_lexemes
+    stem = BASQUE_ARTICLE.sub("", member.term)
+    return member.language == "eu" and member._replace(term=stem) in dictionary_lexemes
 
 
 def remove_members(synset: Concept, invalid_members: set[Lexeme]) -> None:

@@ -24,6 +24,7 @@ class ConceptIndex:
             dictionary_translations[pair.headword].append(pair.translation)
             dictionary_translations[pair.translation].append(pair.headword)
 
+        self._dictionary_lexemes = set(dictionary_translations)
         self._confidences: dict[Lexeme, dict[Concept, float]] = defaultdict(dict)
         for concept in chain(data.core_concepts, data.wiktionary_senses, data.synsets):
             for member in concept.get_all_members():
@@ -60,6 +61,9 @@ class ConceptIndex:
 
     def is_core_lexeme(self, lexeme: Lexeme) -> bool:
         return lexeme in self._core_lexemes
+
+    def is_dictionary_lexeme(self, lexeme: Lexeme) -> bool:
+        return lexeme in self._dictionary_lexemes
 
     def is_ambiguous(self, lexeme: Lexeme) -> bool:
         return len(self.get_concepts(lexeme)) > MAX_UNAMBIGUOUS_CONCEPT_COUNT

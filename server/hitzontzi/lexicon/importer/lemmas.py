@@ -11,6 +11,7 @@ from hitzontzi.lexicon.normalization import create_key
 
 # Per million words. Rarer forms hardly affect a ranking, and take seconds to lemmatize.
 MIN_FORM_FREQUENCY = 0.8
+MIN_HOMOGRAPH_PROBABILITY = 0.1
 
 
 class LemmaIndex:
@@ -27,13 +28,22 @@ class LemmaIndex:
             self._lexemes_by_key[lexeme.language].setdefault(key, []).append(lexeme)
 
         self._frequencies: dict[Lexeme, float] = defaultdict(float)
+        # The lexemes whose term is almost always a form of another lexeme: `Lana`, of `lan`.
+        self.rare_homographs: list[Lexeme] = []
         for language, form_counts in data.form_counts.items():
             million_words = sum(form_counts.values()) / 1e6
             for form, count in form_counts.items():
                 if count / million_words < MIN_FORM_FREQUENCY:
                     continue
-                for lexeme, probability in self.find_lemmas(create_key(form), language).items():
-                    self._frequencies[lexeme] += probability * count / million_words
+                self._count_form(create_key(form), language, count / million_words)
+
+    def _count_form(self, key: str, language: Language, frequency: float) -> None:
+        probabilities = self.find_lemmas(key, language)
+        for lexeme, probability in probabilities.items():
+            self._frequencies[lexeme] += probability * frequency
+        homographs = self._lexemes_by_key[language].get(key, [])
+        if sum(probabilities[lexeme] for lexeme in homographs) < MIN_HOMOGRAPH_PROBABILITY:
+            self.rare_homographs += homographs
 
     def find_lemmas(self, key: str, language: Language) -> dict[Lexeme, float]:
         """Map each lexeme of which `key` can be a form to its probability.

@@ -1,15 +1,16 @@
 """Merges the sources into the indexes from which all entries are built."""
 
 from dataclasses import dataclass
+from itertools import filterfalse
+from typing import get_args
 
 from hitzontzi.lexicon.importer.concept_index import ConceptIndex
 from hitzontzi.lexicon.importer.gender import weaken_masculine_edges
 from hitzontzi.lexicon.importer.lemmas import LemmaIndex
 from hitzontzi.lexicon.importer.pivot import add_pivot_evidence
 from hitzontzi.lexicon.importer.records import SourceData
-from hitzontzi.lexicon.importer.translation_graph import TranslationGraph
-
-MIN_RELIABLE_WEIGHT = 0.3
+from hitzontzi.lexicon.importer.translation_graph import MIN_RELIABLE_WEIGHT, TranslationGraph
+from hitzontzi.lexicon.languages import Language
 
 
 @dataclass(frozen=True)
@@ -25,7 +26,9 @@ def merge_sources(data: SourceData) -> MergedLexicon:
     weaken_masculine_edges(graph)
     add_pivot_evidence(graph, concepts)
     remove_unreliable_edges(graph, concepts, data)
-    return MergedLexicon(concepts, graph, LemmaIndex(data, graph))
+    lexicon = MergedLexicon(concepts, graph, LemmaIndex(data, graph))
+    remove_rare_homographs(lexicon)
+    return lexicon
 
 
 def remove_unreliable_edges(
@@ -38,3 +41,17 @@ def remove_unreliable_edges(
                 for translation, evidence in list(graph.get_translations(headword, "eu").items()):
                     if evidence.weight < MIN_RELIABLE_WEIGHT:
                         graph.disconnect_lexemes(headword, translation)
+
+
+def remove_rare_homographs(lexicon: MergedLexicon) -> None:
+    """Remove the pairs that would hide a common word's form and tell a reader little.
+
+    These are inflected synset members (`eguzkia`, `said`) and untranslated names (`Lana`).
+    """
+    graph, concepts = lexicon.graph, lexicon.concepts
+    for lexeme in filterfalse(concepts.is_core_lexeme, lexicon.lemmas.rare_homographs):
+        for language in get_args(Language):
+            for translation in list(graph.get_translations(lexeme, language)):
+                is_untranslated_name = lexeme.term.istitle() and translation.term == lexeme.term
+                if is_untranslated_name or not concepts.is_dictionary_lexeme(lexeme):
+                    graph.disconnect_lexemes(lexeme, translation)

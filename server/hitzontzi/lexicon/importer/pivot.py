@@ -7,7 +7,7 @@ from typing import NamedTuple
 from hitzontzi.lexicon.importer.concept_index import ConceptIndex
 from hitzontzi.lexicon.importer.offensive_terms import is_offensive
 from hitzontzi.lexicon.importer.records import Lexeme
-from hitzontzi.lexicon.importer.translation_graph import TranslationGraph
+from hitzontzi.lexicon.importer.translation_graph import MIN_RELIABLE_WEIGHT, TranslationGraph
 from hitzontzi.lexicon.languages import Language
 
 # The languages of a path's headword, pivot and translation.
@@ -56,6 +56,7 @@ def add_pivot_evidence(graph: TranslationGraph, concepts: ConceptIndex) -> None:
         )
         if not evidence.sources:
             evidence.sources, evidence.is_inferred = first.sources + second.sources, True
+            evidence.domain = first.domain or second.domain
 
 
 def find_best_paths(
@@ -68,7 +69,7 @@ def find_best_paths(
     get_second_steps = cache(partial(get_strengths, graph, language=target_language))
     for headword in graph.get_headwords(source_language, pivot_language):
         # A path from a foreign lexeme only fills a gap. It would promote each rare synonym.
-        if source_language != "eu" and graph.get_translations(headword, "eu"):
+        if source_language != "eu" and graph.get_best_weight(headword, "eu") >= MIN_RELIABLE_WEIGHT:
             continue
         paths: dict[Lexeme, PivotPath] = {}
         for pivot, first_strength in get_strengths(graph, headword, pivot_language):

@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from rapidfuzz import fuzz
 
+from hitzontzi.lexicon.content import Source
 from hitzontzi.lexicon.importer.merged_lexicon import MergedLexicon
 from hitzontzi.lexicon.importer.offensive_terms import is_offensive
 from hitzontzi.lexicon.importer.records import Lexeme
@@ -16,6 +17,8 @@ FREQUENCY_EXPONENT = 0.15
 # Per million words. Without a limit, `egin` and `izan` would come first wherever they occur.
 MAX_FREQUENCY = 100
 SPECIALIST_FACTOR = 0.7
+# A wordnet lists rare meanings beside common ones, and does not distinguish them.
+SYNSET_ONLY_FACTOR = 0.75
 # Terminology sources favour loanwords, and the headword already suggests them: `cola`, `kola`.
 LOANWORD_FACTOR = 0.7
 MIN_LOANWORD_SIMILARITY = 70
@@ -63,7 +66,8 @@ def is_supported(
     if rank > 0 and is_offensive(translation) and not is_offensive(headword):
         return False
     is_main = rank < MAIN_TRANSLATION_COUNT
-    if not (is_main or evidence.is_in_dictionary or lexicon.lemmas.get_frequency(translation)):
+    is_attested = not evidence.is_inferred and lexicon.lemmas.get_frequency(translation) > 0
+    if not (is_main or evidence.is_in_dictionary or is_attested):
         return False
     min_share = MIN_MAIN_WEIGHT_SHARE if is_main else MIN_FURTHER_WEIGHT_SHARE
     return evidence.weight >= min(SUFFICIENT_WEIGHT, best_weight * min_share)
@@ -75,6 +79,8 @@ def calculate_score(candidate: RankedTranslation, lexicon: MergedLexicon) -> flo
     score = evidence.weight * get_frequency_factor(headword, translation, lexicon)
     if evidence.domain:
         score *= SPECIALIST_FACTOR
+    if set(evidence.sources) == {Source.OPEN_MULTILINGUAL_WORDNET}:
+        score *= SYNSET_ONLY_FACTOR
     if (
         translation.language == "eu"
         and fuzz.ratio(headword.term, translation.term) > MIN_LOANWORD_SIMILARITY

@@ -20,6 +20,8 @@ SOURCE_WEIGHTS = {
 }
 SECONDARY_SENSE_FACTOR = 0.6
 MIN_SHARED_WEIGHT_SHARE = 0.5
+# A lower weight comes only from a machine-translated synset member that nothing confirms.
+MIN_RELIABLE_WEIGHT = 0.3
 
 
 @dataclass(slots=True)

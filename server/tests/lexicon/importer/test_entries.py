@@ -33,10 +33,24 @@ def test_omits_an_offensive_synset(entries):
         pytest.param("es-eu", "canis familiaris", id="scientific name"),
         pytest.param("en-eu", "atomic number 29", id="number"),
         pytest.param("es-eu", "tijera", id="noun in a verb synset"),
+        pytest.param("eu-es", "semea", id="noun with the article"),
+        pytest.param("es-eu", "casas", id="frequent form of a common word"),
     ],
 )
 def test_invalid_synset_member_is_not_a_headword(entries, direction, key):
     assert (direction, key) not in entries
+
+
+def test_untranslated_name_does_not_hide_the_form_of_a_common_word(entries):
+    assert ("eu-es", "katua") not in entries
+
+
+def test_acronym_is_not_a_sense_of_a_common_word(entries):
+    assert get_sense_values(entries["eu-es", "sagu"]) == [["ratón"]]
+
+
+def test_pronoun_placeholder_is_not_a_headword(entries):
+    assert ("en-eu", "prpers") not in entries
 
 
 def test_omits_an_offensive_alternative_for_a_neutral_headword(entries):
@@ -49,6 +63,14 @@ def test_merges_senses_with_the_same_translations(entries):
 
 def test_infers_french_through_spanish(entries):
     assert get_sense_values(entries["fr-eu", "merci"]) == [["eskerrik asko"]]
+
+
+def test_pivot_outranks_an_unconfirmed_synset(entries):
+    assert get_sense_values(entries["fr-eu", "ressource"])[0][0] == "baliabide"
+
+
+def test_inferred_pair_keeps_the_domain(entries):
+    assert get_sense_values(entries["eu-fr", "helegite"], "domain") == ["law"]
 
 
 def test_pivot_keeps_the_part_of_speech(entries):

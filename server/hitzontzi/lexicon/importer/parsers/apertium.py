@@ -59,8 +59,8 @@ def parse_apertium(
         right_term = read_term(right_element, right_language)
         if not (tags and tags[0] in PARTS_OF_SPEECH and left_term and right_term):
             continue
-        # An English modal verb translates to an abstract root, which is not a word.
-        if "vaux" in right_tags:
+        # An English modal verb translates to an abstract root, and `prpers` is any pronoun.
+        if "vaux" in right_tags or right_term == "prpers":
             continue
         if not SUFFIX_TAGS.isdisjoint(tags):
             left_term = f"-{left_term}"
