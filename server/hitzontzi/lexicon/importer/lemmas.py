@@ -12,6 +12,7 @@ from hitzontzi.lexicon.normalization import create_key
 # Per million words. Rarer forms hardly affect a ranking, and take seconds to lemmatize.
 MIN_FORM_FREQUENCY = 0.8
 MIN_HOMOGRAPH_PROBABILITY = 0.1
+MIN_PART_OF_SPEECH_SHARE = 0.15
 
 
 class LemmaIndex:
@@ -62,6 +63,12 @@ class LemmaIndex:
     def get_frequency(self, lexeme: Lexeme) -> float:
         """Return the occurrences of the lexeme and its inflected forms per million words."""
         return self._frequencies.get(lexeme, 0.0)
+
+    def has_marginal_part_of_speech(self, lexeme: Lexeme) -> bool:
+        """Open Data Euskadi also lists nouns as adjectives, for compounds: `esne`, lácteo."""
+        homographs = self._lexemes_by_key[lexeme.language][create_key(lexeme.term)]
+        max_attestation = max(self._attestations[homograph] for homograph in homographs)
+        return self._attestations[lexeme] < MIN_PART_OF_SPEECH_SHARE * max_attestation
 
     def get_lexemes_by_key(self, language: Language) -> dict[str, list[Lexeme]]:
         """Lexemes that differ only in part of speech or in case have one key, and one entry."""

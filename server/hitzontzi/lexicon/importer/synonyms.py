@@ -66,6 +66,7 @@ def find_synonyms(lexicon: MergedLexicon) -> dict[Lexeme, list[Synonym]]:
             basis
             and similarity >= basis.min_similarity
             and not is_excluded_pair(first, second, lexicon.graph)
+            and not any(map(lexicon.lemmas.has_marginal_part_of_speech, (first, second)))
         ):
             synonyms[first].append(Synonym(first, second, similarity, basis))
             synonyms[second].append(Synonym(second, first, similarity, basis))

@@ -47,6 +47,10 @@ def test_counterpart_of_the_other_gender_is_no_synonym(synonyms):
     assert {"alaba", "seme"}.isdisjoint(synonyms)
 
 
+def test_marginal_part_of_speech_has_no_synonym(synonyms):
+    assert "katu" not in synonyms
+
+
 def test_each_synonym_has_synonyms(synonyms):
     assert {synonym for terms in synonyms.values() for synonym in terms} <= synonyms.keys()
 
@@ -60,6 +64,8 @@ def test_each_synonym_has_synonyms(synonyms):
         ("alaba", "seme-alaba", "iz.", True),
         ("saldu", "salarazi", "ad.", True),
         ("errentan eman", "errentan hartu", "ad.", True),
+        ("etxe", "etxeko", "iz.", True),
+        ("gorri", "gorritasun", "iz.", True),
         ("ate", "atetxo", "iz.", True),
         ("hemen", "hona", "adb.", True),
         ("albotik", "ondotik", "adb.", False),
