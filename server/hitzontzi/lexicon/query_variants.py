@@ -12,7 +12,7 @@ SURROUNDING_PUNCTUATION = regex.compile(f"^{PUNCTUATION}|{PUNCTUATION}$")
 ADJACENT_FUNCTION_WORD = {
     "es": regex.compile(r"^(el|la|los|las|un|una|unos|unas|me|te|se|nos) "),
     "fr": regex.compile(
-        r"^((le|la|les|un|une|des|du|se) |(de l|[cdjlmnst]|qu)' ?)"
+        r"^((le|la|les|un|une|des|du|se|je|tu|ils?|elles?|on|[nv]ous) |(de l|[cdjlmnst]|qu)' ?)"
         r"|(-(t|je|tu|ils?|elles?|on|[nv]ous|[mt]oi|lui|leur|l[ae]|les|ce|y|en))+$"
     ),
     "en": regex.compile(r"^(to|the|an?) "),

@@ -83,6 +83,12 @@ def test_a_valid_form_offers_the_headword_that_differs_in_an_accent(client, engi
     assert look_up_term(client, "numero", "es-eu").json["alternativeHeadwords"] == ["número"]
 
 
+def test_a_case_ending_is_not_a_form_of_the_article(client, engine):
+    insert_entry(engine, "-a", pos="det.")
+
+    assert look_up_term(client, "-etatik").status_code == 404
+
+
 def test_an_improbable_lemma_is_not_offered(client, engine):
     insert_entry(engine, "aita", frequency=2000)
     insert_entry(engine, "aitatu", pos="ad.")

@@ -8,6 +8,7 @@ from tests.lookup.dictionary_client import look_up_term
     ("direction", "form", "headword", "pos"),
     [
         ("es-eu", "casas", "casa", "iz."),
+        ("es-eu", "casitas", "casa", "iz."),
         ("es-eu", "flores", "flor", "iz."),
         ("es-eu", "altísimo", "alto", "adj."),
         ("es-eu", "comí", "comer", "ad."),
@@ -28,6 +29,7 @@ from tests.lookup.dictionary_client import look_up_term
         ("en-eu", "children", "child", "iz."),
         ("en-eu", "leaves", "leaf", "iz."),
         ("en-eu", "dog's", "dog", "iz."),
+        ("en-eu", "it's", "it", "izord."),
         ("en-eu", "germans", "German", "izb."),
         ("en-eu", "closer", "close", "adj."),
         ("en-eu", "gave up", "give up", "ad."),
@@ -48,6 +50,12 @@ def test_a_headword_offers_the_verb_of_which_it_is_an_irregular_form(client, eng
     insert_entry(engine, "venir", direction="es-eu", pos="ad.")
 
     assert look_up_term(client, "vino", "es-eu").json["alternativeHeadwords"] == ["venir"]
+
+
+def test_a_verb_form_resolves_with_its_subject_pronoun(client, engine):
+    insert_entry(engine, "manger", direction="fr-eu", pos="ad.")
+
+    assert look_up_term(client, "nous mangeons", "fr-eu").json["headword"] == "manger"
 
 
 def test_a_fallback_rule_adds_no_alternative(client, engine):

@@ -124,7 +124,8 @@ def find_stems(base: str, suffix: Suffix) -> list[str]:
     return [
         stem
         for stem in suffix.restore_stems(base, suffix.spelling)
-        if len(stem) >= MIN_STEM_LENGTH and (not suffix.follows or stem[-1] in suffix.follows)
+        if len(stem.lstrip("-")) >= MIN_STEM_LENGTH
+        and (not suffix.follows or stem[-1] in suffix.follows)
     ]
 
 
