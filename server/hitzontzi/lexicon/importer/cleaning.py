@@ -20,8 +20,8 @@ INFINITIVE_ENDINGS: dict[Language, re.Pattern[str]] = {
     "es": re.compile(r"[aeií]r(se)?\b"),
     "fr": re.compile(r"(er|[iï]r|re)\b"),
 }
-# Excludes symbols, which would hide common words (`Ni`, `OH`), and `atomic number 26`.
-LEMMA = re.compile(r"[^\W\d]\D{2,}")
+# Excludes symbols, which would hide common words (`Ni`, `OH`), numbers and wiki links.
+LEMMA = re.compile(r"[^\W\d][^\d#]{2,}")
 # Includes the doubled r of `piperra`, and the genitive ending.
 BASQUE_ARTICLE = re.compile(r"((?<=r)r)?a(ren)?$")
 # The number of a language's most frequent forms that count as function words.

@@ -32,6 +32,7 @@ def test_omits_an_offensive_synset(entries):
         pytest.param("es-eu", "perros", id="plural"),
         pytest.param("es-eu", "canis familiaris", id="scientific name"),
         pytest.param("en-eu", "atomic number 29", id="number"),
+        pytest.param("en-eu", "bank#history", id="wiki link"),
         pytest.param("es-eu", "tijera", id="noun in a verb synset"),
         pytest.param("eu-es", "semea", id="noun with the article"),
         pytest.param("es-eu", "casas", id="frequent form of a common word"),
