@@ -10,7 +10,7 @@ import {
   type TranslatorDirection,
 } from '@/src/lib/lookup/translation-definition';
 
-export type TranslatorInput = LookupRequest<TranslatorDirection>;
+type TranslatorInput = LookupRequest<TranslatorDirection>;
 
 export interface Translator {
   /** The content of the text field, and the selected direction. */

@@ -41,7 +41,7 @@ export type FailureReason =
   | 'translationTimeout'
   | 'serverError';
 
-export type UnsuccessfulResult =
+type UnsuccessfulResult =
   | { status: 'notFound'; similarTerms: string[]; oppositeDirection: Direction | null }
   | { status: 'offline' }
   | { status: 'failed'; reason: FailureReason };
