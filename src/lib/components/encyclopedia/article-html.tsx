@@ -1,5 +1,5 @@
 import { memo, type PropsWithChildren, type ReactNode, useEffect, useMemo, useRef } from 'react';
-import type { TextProps } from 'react-native';
+import { type TextProps, useWindowDimensions } from 'react-native';
 import {
   type CustomRendererProps,
   type RenderersProps,
@@ -10,7 +10,7 @@ import {
 } from 'react-native-render-html';
 
 import { FigureRenderer } from '@/src/lib/components/encyclopedia/figure-renderer';
-import { createEngineConfig } from '@/src/lib/components/encyclopedia/html-styles';
+import { BODY_TEXT, createEngineConfig } from '@/src/lib/components/encyclopedia/html-styles';
 import { TableRenderer } from '@/src/lib/components/encyclopedia/table-renderer';
 import { WideContent } from '@/src/lib/components/encyclopedia/wide-content';
 import { type LinkTarget, parseLink } from '@/src/lib/encyclopedia/links';
@@ -41,7 +41,8 @@ export function HtmlProvider({
   children,
 }: PropsWithChildren<{ onOpenLink: (target: LinkTarget) => void }>): ReactNode {
   const { colors } = useTheme();
-  const engineConfig = useMemo(() => createEngineConfig(colors), [colors]);
+  const { fontScale } = useWindowDimensions();
+  const engineConfig = useMemo(() => createEngineConfig(colors, fontScale), [colors, fontScale]);
 
   // Every block renders again when renderersProps changes, so it reads the callback from a ref.
   const onOpenLinkRef = useRef(onOpenLink);
@@ -58,8 +59,10 @@ export function HtmlProvider({
           }
         },
       },
+      // The library centres a bullet on the unscaled line height.
+      ul: { markerBoxStyle: { top: (BODY_TEXT.lineHeight * (fontScale - 1)) / 2 } },
     }),
-    [],
+    [fontScale],
   );
 
   return (

@@ -12,12 +12,14 @@ import type { Colors } from '@/src/lib/theme/colors';
 import { RADIUS, SPACING } from '@/src/lib/theme/dimensions';
 import { FONTS, TEXT_STYLES } from '@/src/lib/theme/typography';
 
-const BODY_TEXT = { fontFamily: FONTS.serif, fontSize: 17, lineHeight: 28 };
+export const BODY_TEXT = { fontFamily: FONTS.serif, fontSize: 17, lineHeight: 28 };
 const COMPACT_TEXT = { fontSize: 15, lineHeight: 22 };
 const CAPTION_TEXT = { fontSize: 14, lineHeight: 21 };
+// Fits two digits. The library clips a list's marker to the list's left padding.
+const LIST_NUMBER_WIDTH = 32;
 const BLOCK_MARGINS = { marginTop: 0, marginBottom: SPACING.md, marginLeft: 0, marginRight: 0 };
 
-function createTagStyles(colors: Colors): MixedStyleRecord {
+function createTagStyles(colors: Colors, fontScale: number): MixedStyleRecord {
   const factCell = { paddingVertical: SPACING.sm, borderTopWidth: 1, borderColor: colors.border };
   // Unlike the default `flex: 1`, this takes the height of a row from its text.
   const tableCell = {
@@ -45,7 +47,7 @@ function createTagStyles(colors: Colors): MixedStyleRecord {
     h3: { ...TEXT_STYLES.label, ...heading, fontSize: BODY_TEXT.fontSize },
     h4: { ...label, ...heading },
     ul: { ...BLOCK_MARGINS, paddingLeft: SPACING.md },
-    ol: { ...BLOCK_MARGINS, paddingLeft: SPACING.lg },
+    ol: { ...BLOCK_MARGINS, paddingLeft: LIST_NUMBER_WIDTH * fontScale },
     li: { paddingLeft: SPACING.xs, paddingBottom: SPACING.xs },
     blockquote: {
       ...BLOCK_MARGINS,
@@ -88,7 +90,7 @@ function createPanelStyle(colors: Colors): MixedStyleDeclaration {
   return { padding: SPACING.md, borderRadius: RADIUS, backgroundColor: colors.surfaceMuted };
 }
 
-export function createEngineConfig(colors: Colors): TRenderEngineConfig {
+export function createEngineConfig(colors: Colors, fontScale: number): TRenderEngineConfig {
   return {
     // The library declares these six in defaultProps, which React 19 ignores in phone bundles.
     enableUserAgentStyles: true,
@@ -98,7 +100,7 @@ export function createEngineConfig(colors: Colors): TRenderEngineConfig {
     systemFonts: [...defaultSystemFonts, ...Object.values(FONTS)],
     fallbackFonts: defaultFallbackFonts,
 
-    tagsStyles: createTagStyles(colors),
+    tagsStyles: createTagStyles(colors, fontScale),
     classesStyles: {
       note: { ...COMPACT_TEXT, fontFamily: FONTS.serifItalic, color: colors.textMuted },
       formula: { ...createPanelStyle(colors), textAlign: 'center' },
