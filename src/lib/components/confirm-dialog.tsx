@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/src/lib/components/app-text';
 import { Button } from '@/src/lib/components/button';
@@ -8,6 +8,9 @@ import { Card } from '@/src/lib/components/card';
 import { Overlay } from '@/src/lib/components/overlay';
 import { SPACING } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
+
+/** At font scale 1. */
+const MAX_DIALOG_WIDTH = 400;
 
 interface Props {
   isOpen: boolean;
@@ -30,6 +33,7 @@ export function ConfirmDialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const maxWidth = MAX_DIALOG_WIDTH * useWindowDimensions().fontScale;
 
   function handleConfirm(): void {
     onClose();
@@ -45,7 +49,7 @@ export function ConfirmDialog({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Card onAccessibilityEscape={onClose} style={styles.dialog}>
+        <Card onAccessibilityEscape={onClose} style={[styles.dialog, { maxWidth }]}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}
@@ -64,7 +68,7 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
-  dialog: { width: '100%', maxWidth: 400, maxHeight: '90%', paddingBottom: SPACING.sm },
+  dialog: { width: '100%', maxHeight: '90%', paddingBottom: SPACING.sm },
   content: { gap: SPACING.sm, padding: SPACING.sm },
   actions: {
     flexDirection: 'row',

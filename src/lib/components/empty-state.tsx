@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/lib/components/app-text';
 import { Mascot, type MascotProps } from '@/src/lib/components/mascot';
+import { useCompactLayout } from '@/src/lib/hooks/use-compact-layout';
 import { SPACING } from '@/src/lib/theme/dimensions';
 
 interface Props extends MascotProps, PropsWithChildren {
@@ -12,8 +13,9 @@ interface Props extends MascotProps, PropsWithChildren {
 
 /** An initial, empty or error state. `children` are the actions that it offers. */
 export function EmptyState({ expression, icon, title, message, children }: Props): ReactNode {
+  const paddingVertical = useCompactLayout().isShort ? SPACING.sm : SPACING.lg;
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, { paddingVertical }]}>
       <Mascot expression={expression} icon={icon} />
       <View style={styles.texts}>
         <AppText variant="heading" style={styles.text}>
@@ -38,7 +40,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 400,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.lg,
   },
   texts: { alignSelf: 'stretch', gap: SPACING.xs, paddingVertical: SPACING.sm },
   text: { textAlign: 'center' },

@@ -5,6 +5,7 @@ import { AppText } from '@/src/lib/components/app-text';
 import { Icon, type IconName } from '@/src/lib/components/icon';
 import { Touchable, type TouchableProps } from '@/src/lib/components/touchable';
 import { WrappingRow } from '@/src/lib/components/wrapping-row';
+import { useCompactLayout } from '@/src/lib/hooks/use-compact-layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
 
 interface ContentProps {
@@ -26,9 +27,11 @@ export function ListRowContent({
   trailing,
   maxTitleLines,
 }: ContentProps): ReactNode {
+  // Between `icon` and `trailing`, a narrow row would break its words.
+  const hidesIcon = useCompactLayout().isNarrow && trailing !== undefined;
   return (
     <View style={styles.row}>
-      {icon && <Icon name={icon} />}
+      {icon && !hidesIcon && <Icon name={icon} />}
       <WrappingRow trailing={detail} style={styles.text}>
         <AppText numberOfLines={maxTitleLines}>{title}</AppText>
         {description !== undefined && (

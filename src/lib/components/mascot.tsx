@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
 import { Icon, type IconName } from '@/src/lib/components/icon';
+import { useCompactLayout } from '@/src/lib/hooks/use-compact-layout';
 import { useTheme } from '@/src/lib/theme/theme';
+
+const WIDTH = 176;
+const HEIGHT = 156;
+// Keeps the text and the actions below the mascot visible in a short window.
+const COMPACT_SCALE = 0.55;
 
 const FACE_PATH_BY_EXPRESSION = {
   happy: 'M63 101v4 M89 101v4 M68 113q8 9 16 0',
@@ -27,9 +33,10 @@ export interface MascotProps {
 /** The app's character, a talking pot: "hitzontzi" literally means "word vessel". */
 export function Mascot({ expression, icon }: MascotProps): ReactNode {
   const { colors } = useTheme();
+  const scale = useCompactLayout().isShort ? COMPACT_SCALE : 1;
   return (
     <View aria-hidden>
-      <Svg width={176} height={156}>
+      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Circle cx={82} cy={88} r={66} fill={colors.primaryContainer} />
         <G
           fill="none"
@@ -46,13 +53,9 @@ export function Mascot({ expression, icon }: MascotProps): ReactNode {
           <Path d={SPEECH_BUBBLE_PATH} fill={colors.surface} />
         </G>
       </Svg>
-      <View style={styles.icon}>
-        <Icon name={icon} color="primary" size={28} />
+      <View style={{ position: 'absolute', top: 13 * scale, left: 125 * scale }}>
+        <Icon name={icon} color="primary" size={28 * scale} />
       </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  icon: { position: 'absolute', top: 13, left: 125 },
-});

@@ -1,9 +1,15 @@
+import clamp from 'lodash/clamp';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PaneWidthContext } from '@/src/lib/hooks/use-pane-width';
 import { MAX_PANE_WIDTH } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
+
+const SIDE_PANE_FRACTION = 0.4;
+const MIN_SIDE_PANE_WIDTH = 320;
+const MAX_SIDE_PANE_WIDTH = 480;
 
 interface Props extends PropsWithChildren {
   /** If given, the screen has two panes, and `children` is the wider one on the right. */
@@ -17,6 +23,11 @@ interface Props extends PropsWithChildren {
 export function Screen({ sidePane, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right;
+  const sidePaneWidth = sidePane
+    ? clamp(width * SIDE_PANE_FRACTION, MIN_SIDE_PANE_WIDTH, MAX_SIDE_PANE_WIDTH)
+    : 0;
+  const mainPaneWidth = Math.min(width - sidePaneWidth, MAX_PANE_WIDTH);
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding too.
     <KeyboardAvoidingView
@@ -28,12 +39,12 @@ export function Screen({ sidePane, children }: Props): ReactNode {
       ]}
     >
       {sidePane && (
-        <View testID="side-pane" style={styles.sidePane}>
-          {sidePane}
+        <View testID="side-pane" style={{ width: sidePaneWidth }}>
+          <PaneWidthContext value={sidePaneWidth}>{sidePane}</PaneWidthContext>
         </View>
       )}
       <View testID="main-pane" style={styles.mainPane}>
-        {children}
+        <PaneWidthContext value={mainPaneWidth}>{children}</PaneWidthContext>
       </View>
     </KeyboardAvoidingView>
   );
@@ -41,6 +52,5 @@ export function Screen({ sidePane, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  sidePane: { flex: 2, minWidth: 320, maxWidth: 480 },
-  mainPane: { flex: 3, maxWidth: MAX_PANE_WIDTH },
+  mainPane: { flex: 1, maxWidth: MAX_PANE_WIDTH },
 });

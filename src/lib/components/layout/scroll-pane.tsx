@@ -6,14 +6,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppRefreshControl } from '@/src/lib/components/app-refresh-control';
 import { ViewportContext } from '@/src/lib/components/layout/scroll-anchor';
+import { useCompactLayout } from '@/src/lib/hooks/use-compact-layout';
 import { SPACING } from '@/src/lib/theme/dimensions';
-
-// In a shorter window, or with larger text, a fixed header and the keyboard would hide the content.
-const MIN_HEIGHT_FOR_FIXED_HEADER = 600;
 
 interface Props extends PropsWithChildren {
   /** Stays above the content if the window is tall enough, and scrolls with it otherwise. */
@@ -32,8 +30,8 @@ export function ScrollPane({
   onRefresh,
   children,
 }: Props): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
-  const isHeaderFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEADER;
+  // In a short window, a fixed header and the keyboard would hide the content.
+  const isHeaderFixed = !useCompactLayout().isShort;
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);

@@ -68,7 +68,13 @@ export function CacheUsageCard({ usage }: { usage: CacheUsage }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 12 },
   bar: { flexDirection: 'row', height: 16, borderRadius: SPACING.xs, overflow: 'hidden' },
-  legendRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  legendRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+  },
   swatch: { width: 12, height: 12, borderRadius: 6 },
   toolName: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import { AppTextInput } from '@/src/lib/components/app-text-input';
 import { Icon } from '@/src/lib/components/icon';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { MicrophoneButton } from '@/src/lib/components/voice/microphone-button';
+import { useCompactLayout } from '@/src/lib/hooks/use-compact-layout';
 import { useFieldBorder } from '@/src/lib/hooks/use-field-border';
 import type { Language } from '@/src/lib/languages';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
@@ -32,6 +33,7 @@ export function SearchField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
+  const { isNarrow } = useCompactLayout();
   const border = useFieldBorder();
 
   function handleClear(): void {
@@ -42,11 +44,11 @@ export function SearchField({
 
   return (
     <View style={[styles.field, { backgroundColor: colors.surface }, border.style]}>
-      <Icon name="magnify" />
+      {!isNarrow && <Icon name="magnify" />}
       <AppTextInput
         ref={inputRef}
         aria-label={label}
-        placeholder={label}
+        placeholder={isNarrow ? t('search.shortPlaceholder') : label}
         value={text}
         autoCapitalize="none"
         autoComplete="off"

@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/src/lib/components/app-text';
 import { AppTextInput } from '@/src/lib/components/app-text-input';
@@ -13,6 +13,8 @@ import { getBodyLength, MAX_BODY_LENGTH, MIN_BODY_LENGTH } from '@/src/lib/sugge
 import { SPACING } from '@/src/lib/theme/dimensions';
 
 const LENGTH_LIMITS = { min: MIN_BODY_LENGTH, max: MAX_BODY_LENGTH };
+const MIN_INPUT_HEIGHT = 96;
+const MAX_INPUT_HEIGHT = 200;
 
 interface Props {
   ref: Ref<TextInput>;
@@ -24,6 +26,7 @@ interface Props {
 
 export function BodyField({ ref, value, placeholder, error, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const minHeight = Math.min(MIN_INPUT_HEIGHT * useWindowDimensions().fontScale, MAX_INPUT_HEIGHT);
   const length = getBodyLength(value);
   const errorMessage = error && t(`suggestions.errors.${error}`, LENGTH_LIMITS);
   const border = useFieldBorder(error !== null);
@@ -40,7 +43,7 @@ export function BodyField({ ref, value, placeholder, error, onChange }: Props): 
         onChangeText={onChange}
         onFocus={border.onFocus}
         onBlur={border.onBlur}
-        style={styles.input}
+        style={[styles.input, { minHeight }]}
       />
       <View style={styles.footer}>
         <CharacterCounter length={length} limit={MAX_BODY_LENGTH} />
@@ -56,7 +59,7 @@ export function BodyField({ ref, value, placeholder, error, onChange }: Props): 
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md - FIELD_BORDER_WIDTH },
-  input: { minHeight: 96, maxHeight: 200, padding: 0, textAlignVertical: 'top' },
+  input: { maxHeight: MAX_INPUT_HEIGHT, padding: 0, textAlignVertical: 'top' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,6 +8,7 @@ import { AppText } from '@/src/lib/components/app-text';
 import { IconButton } from '@/src/lib/components/icon-button';
 import { OptionDetails } from '@/src/lib/components/suggestions/option-details';
 import { SwitchRow } from '@/src/lib/components/suggestions/switch-row';
+import { useCompactLayout } from '@/src/lib/hooks/use-compact-layout';
 import { SPACING } from '@/src/lib/theme/dimensions';
 
 function ScreenshotPreview({ screenshotId }: { screenshotId: string }): ReactNode {
@@ -41,6 +42,12 @@ interface Props {
 
 export function ScreenshotOption({ screenshotId, isPicking, onPick, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useCompactLayout();
+  const note = (
+    <AppText variant="caption" color="textMuted">
+      {t('suggestions.screenshotNote')}
+    </AppText>
+  );
   return (
     <>
       <SwitchRow
@@ -54,11 +61,10 @@ export function ScreenshotOption({ screenshotId, isPicking, onPick, onRemove }: 
         <OptionDetails>
           <View style={styles.preview}>
             <ScreenshotPreview screenshotId={screenshotId} />
-            <AppText variant="caption" color="textMuted" style={styles.note}>
-              {t('suggestions.screenshotNote')}
-            </AppText>
+            <View style={styles.note}>{!isNarrow && note}</View>
             <IconButton icon="close" label={t('suggestions.removeScreenshot')} onPress={onRemove} />
           </View>
+          {isNarrow && note}
         </OptionDetails>
       )}
     </>

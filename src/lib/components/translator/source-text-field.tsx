@@ -39,7 +39,9 @@ export function SourceTextField({
   onFocus,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const { height, fontScale } = useWindowDimensions();
+  const minHeight = MIN_INPUT_HEIGHT * fontScale;
+  const maxHeight = Math.max(height * MAX_WINDOW_HEIGHT_FRACTION, minHeight);
   const inputRef = useRef<TextInput>(null);
 
   const length = countCodePoints(text);
@@ -74,7 +76,7 @@ export function SourceTextField({
         onChangeText={onChangeText}
         onFocus={handleFocus}
         onBlur={border.onBlur}
-        style={[styles.input, { maxHeight: Math.max(maxHeight, MIN_INPUT_HEIGHT) }]}
+        style={[styles.input, { minHeight, maxHeight }]}
       />
       {error && (
         <AppText variant="caption" color="error" style={styles.error}>
@@ -97,7 +99,6 @@ export function SourceTextField({
 const styles = StyleSheet.create({
   field: { gap: 0, padding: 0, paddingTop: SPACING.sm },
   input: {
-    minHeight: MIN_INPUT_HEIGHT,
     paddingHorizontal: PADDING,
     paddingTop: SPACING.xs,
     paddingBottom: 0,
