@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import { API_URL } from '@/playwright.config';
+
 const SCREEN_URLS = [
   '/dictionary',
   '/dictionary?q=etxeetatik',
@@ -109,3 +111,51 @@ for (const url of SCREEN_URLS.filter((screenUrl) => screenUrl.includes('?q='))) 
     expect(mainPane.x).toBeCloseTo(sidePane.x + sidePane.width);
   });
 }
+
+test.describe('on the smallest phone', () => {
+  const LONG_WORD = 'elektrokardiograma';
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  /** Runs in the page. */
+  function countLines(element) {
+    const range = new Range();
+    range.selectNodeContents(element);
+    return range.getClientRects().length;
+  }
+
+  async function openLongWord(page) {
+    const senses = [{ pos: 'iz.', translations: ['electrocardiograma'], examples: [] }];
+    await page.route(`${API_URL}/dictionary?*`, (route) =>
+      route.fulfill({ json: { headword: LONG_WORD, senses } }),
+    );
+    await page.goto(`/dictionary?q=${LONG_WORD}`);
+    await expect(page.getByRole('heading', { name: LONG_WORD })).toBeVisible();
+  }
+
+  test('a long headword fits on one line', async ({ page }) => {
+    await openLongWord(page);
+
+    expect(await page.getByRole('heading', { name: LONG_WORD }).evaluate(countLines)).toBe(1);
+  });
+
+  test('a long recent term fits on one line', async ({ page }) => {
+    await page.goto('/dictionary?q=etxe');
+    await expect(page.getByRole('heading', { name: 'etxe' })).toBeVisible();
+    await openLongWord(page);
+
+    await page.getByLabel('Clear search').click();
+
+    const term = page.getByLabel(`${LONG_WORD}, from history`).getByText(LONG_WORD);
+    expect(await term.evaluate(countLines)).toBe(1);
+  });
+
+  test('the actions of the offline state are visible without scrolling', async ({ page }) => {
+    await page.goto('/dictionary');
+    await page.getByRole('textbox').fill('etxe');
+    await page.context().setOffline(true);
+
+    await page.getByRole('textbox').press('Enter');
+
+    await expect(page.getByLabel('Open History')).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -7,10 +7,9 @@ import { Button } from '@/src/lib/components/button';
 import { Divider } from '@/src/lib/components/card';
 import { LeadImage } from '@/src/lib/components/encyclopedia/lead-image';
 import { Icon } from '@/src/lib/components/icon';
-import { CachedBadge } from '@/src/lib/components/lookup/cached-badge';
+import { ResultHeading } from '@/src/lib/components/lookup/result-heading';
 import { Touchable } from '@/src/lib/components/touchable';
 import type { Article } from '@/src/lib/encyclopedia/article-search';
-import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
 import { useExternalLink } from '@/src/lib/hooks/use-external-link';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
 
@@ -25,16 +24,11 @@ export interface ArticleHeaderProps {
 }
 
 export function ArticleHeader({ query, article, isCached }: ArticleHeaderProps): ReactNode {
-  const { t } = useTranslation();
-  useAnnouncement(t('lookup.resultAnnouncement', { term: article.title }));
   return (
     <>
       {article.imageUrl !== null && <LeadImage query={query} article={article} />}
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="headword" selectable accessibilityLanguage="eu">
-          {article.title}
-        </AppText>
-        {isCached && <CachedBadge />}
+      <View style={styles.title}>
+        <ResultHeading term={article.title} isCached={isCached} language="eu" />
       </View>
     </>
   );
@@ -92,15 +86,7 @@ export function ArticleCredit({ url }: Pick<Article, 'url'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-    padding: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
+  title: { padding: SPACING.md, paddingBottom: SPACING.sm },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,35 +1,26 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/lib/components/app-text';
 import { Card, Divider } from '@/src/lib/components/card';
 import { CHIP_HEIGHT } from '@/src/lib/components/chip';
-import { CachedBadge } from '@/src/lib/components/lookup/cached-badge';
+import { ResultHeading } from '@/src/lib/components/lookup/result-heading';
 import { SourceCredit } from '@/src/lib/components/lookup/source-credit';
-import { useAnnouncement } from '@/src/lib/hooks/use-announcement';
 import { SPACING } from '@/src/lib/theme/dimensions';
 
 interface Props extends PropsWithChildren {
   headword: string;
   isCached: boolean;
   sources?: string[];
-  /** Text buttons, shown above the sources. */
+  /** Link buttons, shown above the sources. */
   links: ReactNode;
 }
 
 /** The frame of a dictionary or synonyms result. */
 export function WordCard({ headword, isCached, sources, links, children }: Props): ReactNode {
-  const { t } = useTranslation();
-  useAnnouncement(t('lookup.resultAnnouncement', { term: headword }));
   return (
     <Card>
-      <View style={styles.header}>
-        <AppText role="heading" variant="headword" selectable>
-          {headword}
-        </AppText>
-        {isCached && <CachedBadge />}
-      </View>
+      <ResultHeading term={headword} isCached={isCached} />
       {children}
       <View style={styles.footer}>
         <Divider />
@@ -57,13 +48,6 @@ export function NumberedSense({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
   footer: { gap: SPACING.xs, paddingTop: SPACING.xs },
   links: {
     flexDirection: 'row',
@@ -72,6 +56,11 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.sm,
   },
   sense: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  senseNumber: { justifyContent: 'center', minWidth: SPACING.md, minHeight: CHIP_HEIGHT },
+  senseNumber: {
+    justifyContent: 'center',
+    minWidth: SPACING.md,
+    minHeight: CHIP_HEIGHT,
+    paddingVertical: SPACING.xs,
+  },
   senseContent: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.xs },
 });
