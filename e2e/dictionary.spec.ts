@@ -86,6 +86,6 @@ test('swiping a history entry deletes it', async ({ page }) => {
   await page.mouse.move(x + 60, y + height / 2, { steps: 20 });
   await page.mouse.up();
 
-  await expect(page.getByLabel(/, Dictionary · /)).toHaveText([/mendi/]);
+  await expect(page.getByLabel(', Dictionary · ')).toHaveText([/mendi/]);
   await expect(page).toHaveURL('/more/history');
 });

@@ -7,6 +7,7 @@ import 'dayjs/locale/fr';
 import { extend as extendDayjs } from 'dayjs';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
 import { createInstance, type i18n, type TFunction } from 'i18next';
+import compact from 'lodash/compact';
 
 import en from '@/locales/en.json';
 import es from '@/locales/es.json';
@@ -63,4 +64,9 @@ function getLanguageNames(t: TFunction, direction: Direction): { source: string;
 /** Returns, for example, "Basque → Spanish". */
 export function formatDirection(t: TFunction, direction: Direction): string {
   return t('common.direction', getLanguageNames(t, direction));
+}
+
+/** Joins the non-empty `details` with a middle dot, which never starts a line. */
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return compact(details).join('\u00A0· ');
 }

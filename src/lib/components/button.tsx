@@ -11,6 +11,7 @@ import { useTheme } from '@/src/lib/theme/theme';
 const LABEL_COLOR_BY_VARIANT = {
   filled: 'onPrimary',
   text: 'primary',
+  link: 'primary',
   destructive: 'error',
 } satisfies Record<string, ColorName>;
 
@@ -34,6 +35,7 @@ export function Button({
   const { colors } = useTheme();
   const labelColor = isDisabled ? 'textMuted' : LABEL_COLOR_BY_VARIANT[variant];
   const backgroundColor = isDisabled ? colors.border : colors.primary;
+  const isLabelCentered = !icon && variant !== 'link';
   return (
     <Touchable
       aria-label={label}
@@ -42,7 +44,7 @@ export function Button({
       style={[styles.button, variant === 'filled' && [styles.filled, { backgroundColor }], style]}
     >
       {icon && <Icon name={icon} color={labelColor} size={20} />}
-      <AppText variant="label" color={labelColor} style={!icon && styles.centered}>
+      <AppText variant="label" color={labelColor} style={isLabelCentered && styles.centered}>
         {label}
       </AppText>
     </Touchable>

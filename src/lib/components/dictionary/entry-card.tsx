@@ -36,12 +36,12 @@ function EntryLinks({ entry, direction }: Pick<Props, 'entry' | 'direction'>): R
     <>
       {basqueWord !== undefined && (
         <Button
-          variant="text"
+          variant="link"
           label={t('dictionary.synonymsOf', { word: basqueWord })}
           onPress={() => openSearchLink('synonyms', basqueWord, null)}
         />
       )}
-      <Button variant="text" label={t('dictionary.reportProblem')} onPress={openSuggestionForm} />
+      <Button variant="link" label={t('dictionary.reportProblem')} onPress={openSuggestionForm} />
     </>
   );
 }

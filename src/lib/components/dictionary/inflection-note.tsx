@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/src/lib/api/types';
 import { AppText } from '@/src/lib/components/app-text';
+import { joinDetails } from '@/src/lib/i18n';
 import { RADIUS, SPACING } from '@/src/lib/theme/dimensions';
 import { useTheme } from '@/src/lib/theme/theme';
 
@@ -48,7 +49,7 @@ function explainMorpheme(t: TFunction, { feature, number, agreement }: Morpheme)
       ? [t(`grammar.roles.${role}.label`, { person: t(`grammar.roles.${role}.${person}`) })]
       : [];
   });
-  return [`${meaning}${numberLabel}\u00A0· ${name}`, ...personLines].join('\n');
+  return [joinDetails([meaning + numberLabel, name]), ...personLines].join('\n');
 }
 
 /** Merges the analyses that split the form at the same positions. */

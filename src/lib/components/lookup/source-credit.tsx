@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/src/lib/components/app-text';
+import { joinDetails } from '@/src/lib/i18n';
 
 /** Names the sources of a result. A name without a localized form is shown as received. */
 export function SourceCredit({ sources = [] }: { sources?: string[] }): ReactNode {
@@ -10,7 +11,7 @@ export function SourceCredit({ sources = [] }: { sources?: string[] }): ReactNod
     return null;
   }
   const localizedNames: Record<string, string> = t('sources.names', { returnObjects: true });
-  const names = sources.map((source) => localizedNames[source] ?? source).join(' · ');
+  const names = joinDetails(sources.map((source) => localizedNames[source] ?? source));
   return (
     <AppText variant="caption" color="textMuted">
       {t('sources.credit', { count: sources.length, names })}

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import compact from 'lodash/compact';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,7 +8,7 @@ import { AppText } from '@/src/lib/components/app-text';
 import { Icon, ICON_BY_TAB } from '@/src/lib/components/icon';
 import { ListRow } from '@/src/lib/components/list-row';
 import { openSearchLink } from '@/src/lib/hooks/use-search-link';
-import { formatDirection } from '@/src/lib/i18n';
+import { formatDirection, joinDetails } from '@/src/lib/i18n';
 import type { HistoryEntry } from '@/src/lib/storage/history-store';
 import { useTheme } from '@/src/lib/theme/theme';
 
@@ -36,7 +35,7 @@ export function HistoryRow({ entry, onDelete }: Props): ReactNode {
   const [isSwiping, setIsSwiping] = useState(false);
   const { tool, direction, queryDisplay, queryNormalized } = entry;
   const directionName = direction && formatDirection(t, direction);
-  const description = compact([t(`tabs.${tool}`), directionName]).join(' · ');
+  const description = joinDetails([t(`tabs.${tool}`), directionName]);
   const time = dayjs(entry.searchedAt).locale(i18n.language).format('LT');
 
   return (

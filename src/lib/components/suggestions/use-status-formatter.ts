@@ -1,8 +1,8 @@
-import compact from 'lodash/compact';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppContext } from '@/src/lib/app-context';
+import { joinDetails } from '@/src/lib/i18n';
 import { getRemainingDelayMs, type SuggestionMessage } from '@/src/lib/suggestions/message';
 
 const CLOCK_INTERVAL_MS = 5000;
@@ -43,10 +43,10 @@ export function useStatusFormatter(): (message: SuggestionMessage) => string {
   }
 
   return (message) =>
-    compact([
+    joinDetails([
       t(`suggestions.statuses.${message.status}`),
       message.status === 'queued' && formatNextAttempt(message),
       message.isTextDelivered && message.screenshotId && t('suggestions.screenshotPending'),
       message.isScreenshotRejected && t('suggestions.screenshotRejected'),
-    ]).join(' · ');
+    ]);
 }

@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { Button } from '@/src/lib/components/button';
 import { TermChips } from '@/src/lib/components/chip';
 import { NumberedSense, WordCard } from '@/src/lib/components/lookup/word-card';
 import { openSearchLink } from '@/src/lib/hooks/use-search-link';
+import { joinDetails } from '@/src/lib/i18n';
 import { formatPartOfSpeech } from '@/src/lib/parts-of-speech';
 
 /** Returns the interface language, or Spanish if that is Basque. */
@@ -20,7 +20,7 @@ function GroupLabel({ group }: { group: SynonymGroup }): ReactNode {
   const { t } = useTranslation();
   const glossLanguage = useGlossLanguage();
   const gloss = group.glosses ? group.glosses[glossLanguage] : group.sense;
-  const label = compact([group.pos && formatPartOfSpeech(t, group.pos), gloss]).join(' · ');
+  const label = joinDetails([group.pos && formatPartOfSpeech(t, group.pos), gloss]);
   if (label === '') {
     return null;
   }
@@ -47,7 +47,7 @@ export function SynonymCard({ payload, isCached, onSelectSynonym }: Props): Reac
       sources={payload.sources}
       links={
         <Button
-          variant="text"
+          variant="link"
           label={t('synonyms.openInDictionary')}
           onPress={() => openSearchLink('dictionary', payload.word, `eu-${glossLanguage}`)}
         />
