@@ -46,12 +46,12 @@ def remove_unreliable_edges(
 def remove_rare_homographs(lexicon: MergedLexicon) -> None:
     """Remove the pairs that would hide a common word's form and tell a reader little.
 
-    These are inflected synset members (`eguzkia`, `said`) and untranslated names (`Lana`).
+    These are inflected synset members (`said`), acronyms (`LED`) and untranslated names (`Lana`).
     """
     graph, concepts = lexicon.graph, lexicon.concepts
     for lexeme in filterfalse(concepts.is_core_lexeme, lexicon.lemmas.rare_homographs):
+        is_dispensable = lexeme.term.isupper() or not concepts.is_dictionary_lexeme(lexeme)
         for language in get_args(Language):
             for translation in list(graph.get_translations(lexeme, language)):
-                is_untranslated_name = lexeme.term.istitle() and translation.term == lexeme.term
-                if is_untranslated_name or not concepts.is_dictionary_lexeme(lexeme):
+                if is_dispensable or (lexeme.term.istitle() and translation.term == lexeme.term):
                     graph.disconnect_lexemes(lexeme, translation)

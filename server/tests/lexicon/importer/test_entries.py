@@ -42,8 +42,11 @@ def test_invalid_synset_member_is_not_a_headword(entries, direction, key):
     assert (direction, key) not in entries
 
 
-def test_untranslated_name_does_not_hide_the_form_of_a_common_word(entries):
-    assert ("eu-es", "katua") not in entries
+@pytest.mark.parametrize(
+    "form", [pytest.param("katua", id="untranslated name"), pytest.param("katuak", id="acronym")]
+)
+def test_rare_homograph_does_not_hide_the_form_of_a_common_word(entries, form):
+    assert ("eu-es", form) not in entries
 
 
 def test_acronym_is_not_a_sense_of_a_common_word(entries):
