@@ -37,6 +37,7 @@ const env = {
 };
 const serverOptions = { cwd: 'server', env, stdio: 'inherit' } as const;
 
+console.log('Preparing the database. The first import of the lexicon takes a few minutes.');
 if (spawnSync(python, ['-m', 'dev', 'prepare'], serverOptions).status !== 0) {
   process.exit(1);
 }
