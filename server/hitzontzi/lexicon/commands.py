@@ -43,7 +43,7 @@ def report_errors() -> Iterator[None]:
 @report_errors()
 def run_import(source_directory: Path | None) -> None:
     """Replace the lexicon. Lookups use the previous one until the import has succeeded."""
-    click.echo("Importing the lexicon. This takes about a minute.")
+    click.echo("Importing the lexicon. This takes one to two minutes.")
     import_lexicon(get_engine(), get_settings(), source_directory)
     print_headword_counts()
 
