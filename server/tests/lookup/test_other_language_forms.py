@@ -24,6 +24,7 @@ from tests.lookup.dictionary_client import look_up_term
         ("fr-eu", "différentes", "différent", "adj."),
         ("fr-eu", "mangeons", "manger", "ad."),
         ("fr-eu", "lève", "lever", "ad."),
+        ("fr-eu", "sème", "semer", "ad."),
         ("fr-eu", "mets", "mettre", "ad."),
         ("fr-eu", "disparu", "disparaître", "ad."),
         ("en-eu", "children", "child", "iz."),
