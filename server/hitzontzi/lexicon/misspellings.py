@@ -55,16 +55,16 @@ def get_homophones(key: str, language: Language) -> set[str]:
     }
 
 
-def get_transpositions(key: str) -> set[str]:
-    return {
+def get_transpositions(key: str) -> list[str]:
+    return [
         key[:index] + key[index + 1] + key[index] + key[index + 2 :]
         for index in range(len(key) - 1)
-    }
+    ]
 
 
 def get_single_edits(key: str) -> set[str]:
     """Return each deletion, transposition, substitution and insertion of one letter."""
-    edits = get_transpositions(key)
+    edits = set(get_transpositions(key))
     for index in range(len(key) + 1):
         head, tail = key[:index], key[index:]
         edits.add(head + tail[1:])

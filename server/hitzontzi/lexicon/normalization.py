@@ -6,6 +6,7 @@ import regex
 
 INVISIBLE_CHARACTERS = regex.compile(r"\p{Default_Ignorable_Code_Point}")
 COMBINING_MARKS = regex.compile(r"\p{Mn}")
+UNACCENTED_VOWELS = str.maketrans("áéíóú", "aeiou")
 TYPOGRAPHIC_VARIANTS = str.maketrans(
     {"’": "'", "‘": "'", "ʼ": "'", "´": "'", "‐": "-", "‑": "-", "œ": "oe", "æ": "ae"}
 )
@@ -19,6 +20,11 @@ def create_key(term: str) -> str:
 
 def remove_diacritics(key: str) -> str:
     return COMBINING_MARKS.sub("", unicodedata.normalize("NFD", key))
+
+
+def remove_acute_accents(key: str) -> str:
+    """Unlike `remove_diacritics`, this keeps ñ and ü."""
+    return key.translate(UNACCENTED_VOWELS)
 
 
 def create_sentence_key(sentence: str) -> str:

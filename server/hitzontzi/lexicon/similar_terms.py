@@ -63,7 +63,7 @@ def find_similar_spellings(direction: LexiconDirection, accented_key: str) -> li
     parameters = {"direction": direction, "key": key, "spellings": spellings}
 
     # These spellings are few enough to lemmatize, which finds a misspelled inflected form.
-    forms = list((homophones | get_transpositions(accented_key)) - {accented_key})
+    forms = list(homophones.union(get_transpositions(accented_key)) - {accented_key})
     ranked_terms = [
         (HOMOPHONE_DISTANCE if form in homophones else 1, -match.frequency, match.headword)
         for form, match in find_entries(direction, forms).items()

@@ -6,6 +6,7 @@ from itertools import chain
 
 from hitzontzi.hunspell import Hunspell
 from hitzontzi.lexicon.languages import TranslatorLanguage
+from hitzontzi.lexicon.normalization import remove_acute_accents
 from hitzontzi.lexicon.queries import find_entries
 from hitzontzi.spelling.frequencies import MIN_COMMON_WORD_FREQUENCY, load_frequencies
 from hitzontzi.spelling.learner_edits import apply_typical_edit
@@ -19,7 +20,6 @@ VERB_WITH_PRONOUN_PATTERNS = (
     re.compile(f"(.+[áéí][rd]){PRONOUN}{{2}}"),  # dárselo
     re.compile(f"(.+[áéíóú][^aeiou]*[iu]?(?:[ae]n?|(?<=nd)o|(?<=m)os)){PRONOUN}{{1,2}}"),  # sígame
 )
-UNACCENTED_VOWELS = str.maketrans("áéíóú", "aeiou")
 
 
 def filter_correct_spellings(
@@ -38,7 +38,7 @@ def strip_pronouns(word: str) -> list[str]:
     # The first person plural loses its final s before "nos": vamos + nos = vámonos.
     word = re.sub("monos$", "mosnos", word)
     matches = (pattern.fullmatch(word) for pattern in VERB_WITH_PRONOUN_PATTERNS)
-    return [match[1].translate(UNACCENTED_VOWELS) for match in matches if match]
+    return [remove_acute_accents(match[1]) for match in matches if match]
 
 
 def find_spanish_false_positives(rejected_words: set[str], hunspell: Hunspell) -> set[str]:

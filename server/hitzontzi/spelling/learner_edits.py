@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from hitzontzi.lexicon.languages import TranslatorLanguage
+from hitzontzi.lexicon.misspellings import get_transpositions
 
 TYPICAL_EDIT_COST = 1
 TRANSPOSITION_COST = 2
@@ -115,8 +116,8 @@ def generate_edits(word: str, language: TranslatorLanguage) -> Iterator[tuple[st
         for match in edit.pattern.finditer(word):
             for substitute in edit.substitutes:
                 yield word[: match.start()] + substitute + word[match.end() :], edit.cost
-    for index in range(len(word) - 1):
-        yield word[:index] + word[index + 1] + word[index] + word[index + 2 :], TRANSPOSITION_COST
+    for spelling in get_transpositions(word):
+        yield spelling, TRANSPOSITION_COST
 
 
 def convert_to_basque_orthography(word: str) -> str:

@@ -9,6 +9,7 @@ from hitzontzi.lexicon.importer.records import Lexeme
 NEGATIONS = {"a*", "anti*", "des*", "ez*", "in*", "kontra*", "*ezin", "*gabe", "*gaitz"}
 # Of, having, and the quality of: etxeko, gorridun, gorritasun.
 DERIVATIONS = {"*ko", "*eko", "*reko", "*dun", "*tasun"}
+CONTRASTING_AFFIXES = NEGATIONS | DERIVATIONS
 # To give and to take: `errentan eman` and `errentan hartu` both translate to `alquilar`.
 CONVERSE_VERBS = [{"eman", "hartu"}, {"utzi", "hartu"}, {"eman", "jaso"}]
 FEMALE_WORDS = "alaba|ama|amona|andere|andre|arreba|ahizpa|emakume|emazte|eme|izeba|neska"
@@ -25,7 +26,7 @@ def have_contrasting_forms(first: Lexeme, second: Lexeme) -> bool:
     shorter, longer = sorted((first.term.lower(), second.term.lower()), key=len)
     return (
         is_compound_of(longer, shorter)
-        or longer.replace(shorter, "*").replace("-", "") in NEGATIONS | DERIVATIONS
+        or longer.replace(shorter, "*").replace("-", "") in CONTRASTING_AFFIXES
         or {get_gender(shorter), get_gender(longer)} == {"female", "male"}
         or bool(DERIVATIONAL_SUFFIX.search(shorter)) != bool(DERIVATIONAL_SUFFIX.search(longer))
         or {shorter.split()[-1], longer.split()[-1]} in CONVERSE_VERBS

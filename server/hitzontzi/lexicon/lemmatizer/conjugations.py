@@ -6,6 +6,7 @@ from pathlib import Path
 from hitzontzi.lexicon.inflection import Agreement, GrammaticalFeature, Morpheme
 from hitzontzi.lexicon.inflection import GrammaticalPerson as Person
 from hitzontzi.lexicon.lemmatizer.candidate import IrregularForm, StemClass
+from hitzontzi.lexicon.lemmatizer.tables import read_table_rows
 
 CONJUGATIONS_PATH = Path(__file__).with_suffix(".txt")
 EMPTY_CELL = "-"
@@ -40,10 +41,7 @@ def expand_cell(cell: str, subject: Person) -> Iterator[tuple[str, Person | None
 
 
 def generate_finite_forms() -> Iterator[IrregularForm]:
-    for line in CONJUGATIONS_PATH.read_text(encoding="utf-8").splitlines():
-        if not line or line.startswith("#"):
-            continue
-        lemmas, tense, direct_object, *cells = line.split()
+    for lemmas, tense, direct_object, *cells in read_table_rows(CONJUGATIONS_PATH):
         for subject, cell in zip(SUBJECT_COLUMNS, cells, strict=True):
             for key, indirect_object in expand_cell(cell, subject):
                 agreement = Agreement(

@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 from hitzontzi.lexicon.languages import Language
 from hitzontzi.lexicon.lemmatizer.candidate import StemClass
+from hitzontzi.lexicon.lemmatizer.tables import read_table_rows
 
 ENDINGS_PATH = Path(__file__).with_suffix(".txt")
 ANY_STEM = "-"
@@ -30,10 +31,7 @@ class EndingRule(NamedTuple):
 def index_rules() -> dict[tuple[str, str], list[EndingRule]]:
     """Map each language and form, as endings.txt writes it, to its rules."""
     rules_by_form = defaultdict(list)
-    for line in ENDINGS_PATH.read_text(encoding="utf-8").splitlines():
-        if not line or line.startswith("#"):
-            continue
-        language, condition, class_names, lemma, *forms = line.split()
+    for language, condition, class_names, lemma, *forms in read_table_rows(ENDINGS_PATH):
         stem_classes = frozenset(map(StemClass, class_names.split(",")))
         rule = EndingRule(RuleCondition(condition), stem_classes, lemma.removeprefix(ANY_STEM))
         for form in forms:

@@ -17,7 +17,7 @@ from hitzontzi.lexicon.lemmatizer.candidate import (
     StemClass,
 )
 from hitzontzi.lexicon.lemmatizer.endings import RuleCondition, apply_ending_rules
-from hitzontzi.lexicon.normalization import create_key, remove_diacritics
+from hitzontzi.lexicon.normalization import create_key, remove_acute_accents, remove_diacritics
 
 # simplemma's other strategies guess, and would present a misspelling as an inflected form.
 # StreamDictionaryFactory needs a ninth of the default factory's memory.
@@ -26,7 +26,6 @@ DICTIONARY_LOOKUP = DictionaryLookupStrategy(StreamDictionaryFactory())
 SPANISH_CLITICS = (re.compile("l[aeo]s?$"), re.compile("(me|te|se|n?os)(l[aeo]s?)?$"))
 SPANISH_STEM_DIPHTHONG = re.compile("[iu]e(?=[^aeiou]+(o|[ae][ns]?)$)")
 VOWEL_BY_DIPHTHONG = {"ie": "e", "ue": "o"}
-ACUTE_ACCENT_REMOVAL = str.maketrans("áéíóú", "aeiou")
 
 
 def load_lemma_dictionaries() -> None:
@@ -71,7 +70,7 @@ def lemmatize_word(word: str, language: Language) -> Iterator[Candidate]:
 def find_spanish_verbs(word: str) -> Iterator[Candidate]:
     """Undo attached pronouns, their accent and a stressed stem: cuéntame, cuenta, conta, contar."""
     forms = [pattern.sub("", word) for pattern in SPANISH_CLITICS if pattern.search(word, pos=2)]
-    forms += [form.translate(ACUTE_ACCENT_REMOVAL) for form in forms]
+    forms += [remove_acute_accents(form) for form in forms]
     forms += [restore_stem_vowel(form) for form in (word, *forms)]
     for form in dict.fromkeys(form for form in forms if form != word):
         yield Candidate(form, VERBS, cost=COMMON_COST)
