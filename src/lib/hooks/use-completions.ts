@@ -1,7 +1,6 @@
-import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
 
-import { runWithTimeout } from '@/src/lib/api/timeout';
+import { scheduleRequest } from '@/src/lib/api/debounced-request';
 import { useAppContext } from '@/src/lib/app-context';
 import { countCodePoints } from '@/src/lib/code-points';
 import { useHistoryEntries } from '@/src/lib/hooks/use-stored-data';
@@ -53,21 +52,11 @@ export function useCompletions<TDirection extends Direction | null>(
     if (!usesProvider) {
       return;
     }
-    const controller = new AbortController();
-    const fetchTerms = debounce(async () => {
-      const terms = await runWithTimeout(
-        (signal) => source.fetchCompletions(provider, { query, direction }, signal),
-        { cancellationSignal: controller.signal },
-      ).catch(() => []);
-      if (!controller.signal.aborted) {
-        setResponse({ query, direction, terms });
-      }
-    }, DEBOUNCE_MS);
-    void fetchTerms();
-    return () => {
-      fetchTerms.cancel();
-      controller.abort();
-    };
+    return scheduleRequest(
+      DEBOUNCE_MS,
+      (signal) => source.fetchCompletions(provider, { query, direction }, signal),
+      (terms) => setResponse({ query, direction, terms: terms ?? [] }),
+    );
   }, [source, provider, query, direction, usesProvider]);
 
   const providerTerms = usesProvider ? selectCurrentTerms(response, { query, direction }) : [];

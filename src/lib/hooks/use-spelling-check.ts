@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { runWithTimeout } from '@/src/lib/api/timeout';
+import { scheduleRequest } from '@/src/lib/api/debounced-request';
 import { useAppContext } from '@/src/lib/app-context';
 import {
   isValidTranslatorText,
@@ -35,21 +35,11 @@ export function useSpellingCheck(text: string, language: TranslatorLanguage): Sp
     if (!isValidTranslatorText(text)) {
       return;
     }
-    const controller = new AbortController();
-    async function checkSpelling(): Promise<void> {
-      const { misspellings } = await runWithTimeout(
-        (signal) => provider.checkSpelling({ language, text }, signal),
-        { cancellationSignal: controller.signal },
-      ).catch(() => ({ misspellings: [] }));
-      if (!controller.signal.aborted) {
-        setResult({ text, language, misspellings });
-      }
-    }
-    const timer = setTimeout(() => void checkSpelling(), SPELLING_DEBOUNCE_MS);
-    return () => {
-      clearTimeout(timer);
-      controller.abort();
-    };
+    return scheduleRequest(
+      SPELLING_DEBOUNCE_MS,
+      (signal) => provider.checkSpelling({ language, text }, signal),
+      (payload) => setResult({ text, language, misspellings: payload?.misspellings ?? [] }),
+    );
   }, [provider, text, language]);
 
   function createKey(word: string): string {

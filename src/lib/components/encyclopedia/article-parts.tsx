@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LICENSE_URLS } from '@/src/lib/components/about/credits';
 import { AppText } from '@/src/lib/components/app-text';
 import { Button } from '@/src/lib/components/button';
 import { Divider } from '@/src/lib/components/card';
@@ -14,7 +15,6 @@ import { useExternalLink } from '@/src/lib/hooks/use-external-link';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/lib/theme/dimensions';
 
 const LICENSE_NAME = 'CC BY-SA 4.0';
-const LICENSE_URL = 'https://creativecommons.org/licenses/by-sa/4.0/';
 
 export interface ArticleHeaderProps {
   /** The query under which `article` is cached. After a redirect, it is not the title. */
@@ -78,7 +78,7 @@ export function ArticleCredit({ url }: Pick<Article, 'url'>): ReactNode {
         <Button
           variant="text"
           label={t('encyclopedia.license')}
-          onPress={() => openExternalLink(LICENSE_URL)}
+          onPress={() => openExternalLink(LICENSE_URLS[LICENSE_NAME])}
         />
       </View>
     </>
